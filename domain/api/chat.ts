@@ -1,0 +1,20 @@
+import { messageSchema, threadSchema } from "../chat";
+import { pageOf, pageQuery } from "../fields";
+import type { EndpointTable } from "./endpoint";
+
+export const chatEndpoints = {
+  "GET /threads": {
+    summary: "My conversations, latest first",
+    query: pageQuery,
+    response: pageOf(threadSchema),
+  },
+  "GET /threads/:threadId": {
+    summary: "A conversation, also one that I may start but have not yet",
+    response: threadSchema,
+  },
+  "GET /threads/:threadId/messages": {
+    summary: "Its messages, newest first",
+    query: pageQuery,
+    response: pageOf(messageSchema),
+  },
+} as const satisfies EndpointTable;
