@@ -1,9 +1,5 @@
+import type { Point } from "@incotro/domain/places";
 import type { ComponentType } from "react";
-
-interface Point {
-  lat: number;
-  lng: number;
-}
 
 export interface PinMapProps {
   /** Where the map opens. It goes there again whenever this changes. */
