@@ -1,0 +1,56 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { loadAsync as loadFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState, type ReactElement } from "react";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Navigation } from "@/app/navigation/Navigation";
+import { fontFiles } from "@/constants/font-files";
+import { ServicesContext } from "@/hooks/services";
+import { restoreAccount } from "@/services/account";
+import { setServerUrl } from "@/services/api";
+import { watchConnectivity } from "@/services/connectivity";
+import { queryClient } from "@/services/query-client";
+import type { Services } from "@/services/services";
+import { restorePreferences } from "@/store/preferences";
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement | null {
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    setServerUrl(services.serverUrl);
+    // Whatever fails here is reported, and the app still opens: it may be needed in an emergency.
+    void Promise.allSettled([
+      loadFonts(fontFiles),
+      restorePreferences(),
+      restoreAccount(services),
+    ]).then((results) => {
+      for (const result of results) if (result.status === "rejected") console.error(result.reason);
+      setRestored(true);
+    });
+    return watchConnectivity(services.serverUrl);
+  }, [services]);
+
+  useEffect(() => {
+    if (restored) SplashScreen.hide();
+  }, [restored]);
+
+  if (!restored) return null;
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <Navigation />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,5 @@
+export type CarrierParams = {
+  LoadDetail: { requestId: string };
+  CarrierProfile: { carrierId: string };
+  CarrierOnboarding: undefined;
+};

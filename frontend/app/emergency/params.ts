@@ -1,0 +1,3 @@
+export type EmergencyParams = {
+  Emergency: undefined;
+};

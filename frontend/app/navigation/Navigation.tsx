@@ -1,0 +1,47 @@
+import {
+  CommonActions,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
+import { useColors, useThemeName } from "@/hooks/use-theme";
+import { stageOf, useSession } from "@/store/session";
+import { AccountConnection } from "./AccountConnection";
+import { followLinks } from "./links";
+import { RootStack } from "./RootStack";
+
+export function Navigation(): ReactElement {
+  const navigation = useNavigationContainerRef();
+  const [mounted, setMounted] = useState(false);
+  const stage = useSession(stageOf);
+  const destination = useSession((session) => session.destination);
+  const { primary, page, surface, text, border, emergency } = useColors();
+  const theme = {
+    dark: useThemeName() === "dark",
+    fonts: DefaultTheme.fonts,
+    colors: { primary, text, border, background: page, card: surface, notification: emergency },
+  };
+
+  useEffect(() => followLinks(), []);
+
+  useEffect(() => {
+    if (!mounted || stage !== "ready" || !destination) return;
+    navigation.dispatch(
+      CommonActions.navigate(destination.name, destination.params, { pop: true }),
+    );
+    useSession.setState({ destination: null });
+  }, [navigation, mounted, stage, destination]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setMounted(true)}
+    >
+      {stage === "ready" && <AccountConnection />}
+      <RootStack stage={stage} />
+    </NavigationContainer>
+  );
+}

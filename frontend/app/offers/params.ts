@@ -1,0 +1,4 @@
+export type OfferParams = {
+  OfferDetail: { offerId: string };
+  MakeOffer: { requestId: string };
+};

@@ -1,0 +1,3 @@
+export type RequestParams = {
+  RequestDetail: { requestId: string };
+};

@@ -1,0 +1,7 @@
+export type SignInParams = {
+  Welcome: undefined;
+};
+
+export type SetupParams = {
+  ChooseLanguage: undefined;
+};

@@ -1,0 +1,4 @@
+export type TripParams = {
+  TripTracker: { tripId: string };
+  ReviewForm: { tripId: string };
+};

@@ -1,0 +1,3 @@
+export type TruckParams = {
+  AvailableTrucks: undefined;
+};
