@@ -3,11 +3,18 @@ import { api, setServerUrl } from "@/services/api";
 import type { Services } from "@/services/services";
 import { finishSetup, useSession } from "@/store/session";
 
-export function tokenInAddress(): string | null {
-  return new URLSearchParams(location.hash.slice(1)).get("token");
+function inAddress(name: string): string | null {
+  return new URLSearchParams(location.hash.slice(1)).get(name);
 }
 
-/** Starts the preview signed in from `#token=...`, as the dev page and the browser tests ask. */
+export function tokenInAddress(): string | null {
+  return inAddress("token");
+}
+
+/**
+ * Starts the preview signed in from `#token=...`, as the dev page and the browser tests ask.
+ * `&screen=<route>&params=<JSON>` also opens that screen.
+ */
 export async function signInFromAddress(services: Services): Promise<void> {
   const token = tokenInAddress();
   if (!token) return;
@@ -16,6 +23,9 @@ export async function signInFromAddress(services: Services): Promise<void> {
   await restoreAccount(services);
   await signIn(services, { token, user });
   if (user.displayName) finishSetup();
+  const name = inAddress("screen");
+  const params = JSON.parse(inAddress("params") ?? "{}") as object;
+  if (name) useSession.setState({ destination: { name, params } });
   history.replaceState(null, "", location.pathname);
 }
 
