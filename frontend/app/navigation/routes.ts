@@ -33,9 +33,7 @@ export type RouteName = keyof RootParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged into the library's interface
     interface RootParamList extends RootParams {}
   }
 }
