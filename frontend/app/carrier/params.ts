@@ -1,5 +1,17 @@
 export type CarrierParams = {
-  LoadDetail: { requestId: string };
-  CarrierProfile: { carrierId: string };
+  /** The tax ID form, for a first check or a new one. */
   CarrierOnboarding: undefined;
+  CarrierVerification: undefined;
+  CarrierCoverage: { onboarding: true } | undefined;
+  CarrierSettings: undefined;
+  CarrierProfile: { carrierId: string };
+  ForYou: undefined;
+  Emergencies: undefined;
+  MyOffers: undefined;
+  CarrierTrips: undefined;
+  CarrierReviews: undefined;
+  EmptyVehicles: undefined;
+  EmptyVehicleEditor: { vehicleId: string } | undefined;
+  EmptyVehicleLoads: { vehicleId: string };
+  LoadDetail: { requestId: string };
 };
