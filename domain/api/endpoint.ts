@@ -23,3 +23,7 @@ export function splitEndpointName(name: string): { method: Method; path: string 
   const [method, path] = name.split(" ") as [Method, string];
   return { method, path };
 }
+
+export function accessOf(method: Method, endpoint: Endpoint): Access {
+  return endpoint.access ?? (method === "GET" ? "signedIn" : "member");
+}

@@ -1,0 +1,10 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Plain text only, so that nothing a user typed can become markup. */
+  text: string;
+}
+
+export interface Mailer {
+  send: (mail: Mail) => Promise<void>;
+}

@@ -1,0 +1,20 @@
+import { createTransport } from "nodemailer";
+
+import type { Mailer } from "./mailer";
+
+/** Someone is waiting for their code; nodemailer's own limits run to minutes. */
+const TIMEOUT_MS = 10_000;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  return {
+    async send({ to, subject, text }) {
+      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Runner,
+  type Task,
+} from "graphile-worker";
+import type pg from "pg";
+import type { Logger } from "pino";
+
+import type { Context } from "../context";
+import type { Feature } from "../feature";
+import type { Job } from "./job";
+
+const CONCURRENCY = 4;
+
+function workerLogger(log: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    if (level === "error") log.error({ err: new Error(message) }, "job queue");
+  });
+}
+
+export function migrateJobQueue(pgPool: pg.Pool, log: Logger): Promise<void> {
+  return runMigrations({ pgPool, logger: workerLogger(log) });
+}
+
+export function startJobs(pgPool: pg.Pool, ctx: Context, features: Feature[]): Promise<Runner> {
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const taskOf =
+    (job: Job<never>): Task =>
+    (payload) =>
+      job.run(ctx, payload as never);
+  return run({
+    pgPool,
+    concurrency: CONCURRENCY,
+    noHandleSignals: true,
+    logger: workerLogger(ctx.log),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(({ name, schedule }) =>
+        schedule
+          ? [{ task: name, match: schedule, options: { backfillPeriod: 0, jobKey: name } }]
+          : [],
+      ),
+    ),
+  });
+}

@@ -1,0 +1,17 @@
+import { sql, type Expression, type RawBuilder } from "kysely";
+
+/** A user's id, as a value or as a column. */
+type UserId = string | Expression<unknown>;
+
+export function isVerifiedCarrier(user: UserId): RawBuilder<boolean> {
+  return sql`exists (select from carriers c where c.user_id = ${user} and c.verification = 'verified')`;
+}
+
+/** Whether either has blocked the other. In a list, give the viewer first: their blocks are then read once. */
+export function blockedBetween(one: UserId, other: UserId): RawBuilder<boolean> {
+  return sql`(${other}::uuid in (
+    select blocked_id from blocks where blocker_id = ${one}
+    union all
+    select blocker_id from blocks where blocked_id = ${one}
+  ))`;
+}
