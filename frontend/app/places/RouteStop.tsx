@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, StyleSheet } from "react-native";
+import { Column } from "@/components/ui/Column";
+import { Picker } from "@/components/ui/Picker";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { space, TOUCH_TARGET } from "@/constants/theme";
+import { usePlaceName } from "@/hooks/places";
+import { useFieldErrorText } from "@/hooks/use-error-text";
+import { useRegionOptions } from "@/hooks/use-region-options";
+import type { PickedPlace } from "@/utils/picked-place";
+import { PinPlacer } from "./PinPlacer";
+import { PlaceSearch } from "./PlaceSearch";
+
+export interface RouteStopProps {
+  label: string;
+  place: PickedPlace | null | undefined;
+  placeholder?: string;
+  error?: string;
+  onChange: (place: PickedPlace) => void;
+}
+
+export function RouteStop({
+  label,
+  place = null,
+  placeholder,
+  error,
+  onChange,
+}: RouteStopProps): ReactElement {
+  const { t } = useTranslation();
+  const { counties } = useRegionOptions();
+  const fieldText = useFieldErrorText();
+  const [chooser, setChooser] = useState<"search" | "map" | null>(null);
+  const { name, county, outsideEurope } = usePlaceName(place);
+  const problem = outsideEurope ? fieldText("outside_europe") : error;
+
+  const goBack = (): void => setChooser(chooser === "map" ? "search" : null);
+  function pick(picked: PickedPlace): void {
+    setChooser(null);
+    onChange(picked);
+  }
+
+  return (
+    <Column grow gap={space.sm}>
+      <Touchable onPress={() => setChooser("search")} style={styles.stop}>
+        <Text variant="overline">{label}</Text>
+        <Text variant={name ? "section" : "body"} color={name ? "heading" : "textMuted"}>
+          {name ?? placeholder ?? t("post.place.choose")}
+        </Text>
+        {problem ? (
+          <Text role="alert" variant="small" color="dangerText">
+            {problem}
+          </Text>
+        ) : null}
+      </Touchable>
+      {/* Near a county line, the county worked out from a pin is often the wrong one. */}
+      {place && !place.label && county && (
+        <Picker
+          label={t("post.place.county")}
+          options={counties}
+          value={county}
+          onChange={(corrected) => onChange({ ...place, county: corrected })}
+        />
+      )}
+      {chooser && (
+        <Modal
+          aria-label={label}
+          animationType="fade"
+          statusBarTranslucent
+          navigationBarTranslucent
+          onRequestClose={goBack}
+        >
+          {chooser === "map" ? (
+            <PinPlacer title={label} startAt={place} onPick={pick} onBack={goBack} />
+          ) : (
+            <PlaceSearch
+              title={label}
+              onPick={pick}
+              onOpenMap={() => setChooser("map")}
+              onBack={goBack}
+            />
+          )}
+        </Modal>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ stop: { minHeight: TOUCH_TARGET, gap: space.xs } });

@@ -1,0 +1,52 @@
+import { addDays } from "@incotro/domain/days";
+import { LIMITS } from "@incotro/domain/limits";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SelectField, type SelectFieldProps } from "@/components/ui/SelectField";
+import { useServices } from "@/hooks/services";
+import { useFormat } from "@/hooks/use-format";
+import { useNow } from "@/hooks/use-now";
+import { calendarDay } from "@/utils/calendar-day";
+
+interface DayFieldProps extends Omit<SelectFieldProps, "onPress"> {
+  onChange: (day: string) => void;
+  /** The earliest day on offer, if that is later than today. */
+  firstDay?: string | null;
+}
+
+const later = (day: string, other?: string | null): string => (other && other > day ? other : day);
+
+export function DayField({ value, onChange, firstDay, ...field }: DayFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { DayPicker } = useServices();
+  const [isOpen, setOpen] = useState(false);
+  const today = calendarDay(new Date(useNow()));
+  const earliest = later(today, firstDay);
+
+  return (
+    <>
+      <SelectField
+        icon={CalendarDays}
+        value={value ? format.day(value) : undefined}
+        placeholder={t("common.choose")}
+        onPress={() => setOpen(true)}
+        {...field}
+      />
+      {isOpen && (
+        <DayPicker
+          title={field.label}
+          day={later(earliest, value)}
+          firstDay={earliest}
+          lastDay={addDays(today, LIMITS.daysAhead)}
+          onDismiss={() => setOpen(false)}
+          onPick={(day) => {
+            setOpen(false);
+            onChange(day);
+          }}
+        />
+      )}
+    </>
+  );
+}
