@@ -4,7 +4,10 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type ReactElement } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { CrashGuard } from "@/app/navigation/CrashGuard";
 import { Navigation } from "@/app/navigation/Navigation";
+import { ConfirmationHost } from "@/components/ui/Confirmation";
+import { Toasts } from "@/components/ui/Toasts";
 import { fontFiles } from "@/constants/font-files";
 import { ServicesContext } from "@/hooks/services";
 import { restoreAccount } from "@/services/account";
@@ -47,7 +50,11 @@ export function App({ services }: AppProps): ReactElement | null {
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <Navigation />
+            <CrashGuard>
+              <Navigation />
+            </CrashGuard>
+            <Toasts />
+            <ConfirmationHost />
           </KeyboardProvider>
         </SafeAreaProvider>
       </QueryClientProvider>

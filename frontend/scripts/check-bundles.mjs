@@ -3,7 +3,8 @@ import { readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 const DIST = join(import.meta.dirname, "../dist");
-const FOREIGN = /^\/?(dev|backend|bench|test|frontend\/test)\/|node_modules\/(react-native-web|leaflet)\//;
+const FOREIGN =
+  /^\/?(dev|backend|bench|test|frontend\/test)\/|node_modules\/(react-native-web|leaflet)\//;
 
 const readJson = (path) => JSON.parse(readFileSync(join(DIST, path), "utf8"));
 const megabytes = (paths) =>

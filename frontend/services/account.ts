@@ -1,5 +1,6 @@
 import type { SignedIn } from "@incotro/domain/accounts";
 import { Image } from "expo-image";
+import { useMessageDrafts } from "@/store/message-drafts";
 import { useOutboxStore } from "@/store/outbox";
 import { NO_SESSION, useSession } from "@/store/session";
 import type { Services } from "./services";
@@ -12,6 +13,7 @@ export async function restoreAccount({ tokenStore }: Services): Promise<void> {
     tokenStore.read().catch(() => null),
     useSession.persist.rehydrate(),
     useOutboxStore.persist.rehydrate(),
+    useMessageDrafts.persist.rehydrate(),
   ]);
   const { user } = useSession.getState();
   if (!token || !user) return;
@@ -37,5 +39,6 @@ export async function forgetAccount(services: Services): Promise<void> {
 async function eraseAccountData({ photoFiles }: Services): Promise<void> {
   // An emergency written while signed out belongs to whoever signs in next.
   useOutboxStore.setState(({ items }) => ({ items: items.filter((item) => !item.ownerId) }));
+  useMessageDrafts.setState({}, true);
   await Promise.all([eraseCache(), photoFiles.removeAll(), Image.clearDiskCache()]);
 }

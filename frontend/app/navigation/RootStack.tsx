@@ -12,6 +12,7 @@ import { tripScreens } from "@/app/trips/screens";
 import { truckScreens } from "@/app/trucks/screens";
 import type { SessionStage } from "@/store/session";
 import type { FlowScreens } from "./flow-screens";
+import { RequestLink } from "./request-link";
 import type { RootParams } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -23,6 +24,7 @@ const screensByStage: Record<SessionStage, FlowScreens<RootParams>> = {
   setup: setupScreens,
   ready: {
     Tabs: { getComponent: () => Tabs },
+    RequestLink: { getComponent: () => RequestLink, options: { animation: "none" } },
     ...accountScreens,
     ...carrierScreens,
     ...chatScreens,

@@ -7,14 +7,16 @@ import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FloatingTabBar } from "@/components/FloatingTabBar";
+import { useUnreadCounts } from "@/hooks/unread";
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { messages } = useUnreadCounts();
   const tabs = [
     { key: "Home", label: t("common.tabs.home"), icon: House },
     { key: "Carrier", label: t("common.tabs.carrier"), icon: Truck },
     { key: "PostRequest", label: t("common.tabs.post"), icon: Plus, action: true },
-    { key: "Messages", label: t("common.tabs.messages"), icon: MessageCircle },
+    { key: "Messages", label: t("common.tabs.messages"), icon: MessageCircle, count: messages },
     { key: "Account", label: t("common.tabs.account"), icon: UserRound },
   ];
   return (
