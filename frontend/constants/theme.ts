@@ -1,6 +1,7 @@
 const light = {
   page: "#F5F6FF",
   pageWarm: "#F5F5E9",
+  sheet: "#F7F6ED",
   surface: "#FFFFFF",
   insetFaint: "#F9FAFB",
   inset: "#F3F4F6",
@@ -10,6 +11,7 @@ const light = {
 
   text: "#111827",
   textMuted: "#4B5563",
+  placeholder: "#6B7280",
   /** Titles, labels and prices. */
   heading: "#0F3D26",
 
@@ -61,6 +63,7 @@ const dark: Palette = {
   ...light,
   page: "#07140D",
   pageWarm: "#0A150C",
+  sheet: "#0C1C13",
   surface: "#11241A",
   insetFaint: "#152A1F",
   inset: "#1A3024",
@@ -69,6 +72,7 @@ const dark: Palette = {
 
   text: "#EEF4EF",
   textMuted: "#A9BCAF",
+  placeholder: "#869C8E",
   heading: "#E6F4EA",
 
   primary: "#C4E84A",

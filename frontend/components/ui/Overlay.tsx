@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { themedStyles } from "@/hooks/use-theme";
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Dims the screen behind a dialog. A tap outside, or the system's back, closes it. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      {children}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ scrim: { backgroundColor: colors.scrim } }));

@@ -1,0 +1,51 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { space } from "@/constants/theme";
+import { Field } from "./Field";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+interface StepperProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { label } = frame;
+  return (
+    <Field {...frame} hideLabel>
+      <Row role="group" aria-label={label} gap={space.xs}>
+        <Text variant="label" color="heading" style={styles.label}>
+          {label}
+        </Text>
+        <IconButton
+          icon={Minus}
+          label={t("common.decrease", { label })}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text aria-live="polite" variant="section" center style={styles.value}>
+          {value}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={t("common.increase", { label })}
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 }, value: { minWidth: 40 } });

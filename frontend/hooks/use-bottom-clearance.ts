@@ -1,0 +1,19 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space, TAB_BAR_HEIGHT } from "@/constants/theme";
+
+export function useIsTabScreen(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
+/** The distance from the screen's lower edge that is clear of the home bar. */
+export function useHomeBarClearance(): number {
+  return Math.max(useSafeAreaInsets().bottom, space.md);
+}
+
+/** The same, and on a tab's screen clear of the floating tab bar too. */
+export function useBottomClearance(): number {
+  const homeBar = useHomeBarClearance();
+  return useIsTabScreen() ? homeBar + TAB_BAR_HEIGHT + space.md : homeBar;
+}
