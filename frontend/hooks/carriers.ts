@@ -10,6 +10,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { refreshFeeds } from "@/hooks/feeds";
 import { refreshMe, useMe } from "@/hooks/me";
 import { api } from "@/services/api";
 import { onChanged } from "@/services/live-updates";
@@ -64,6 +65,7 @@ function showSavedProfile(profile: CarrierProfile): void {
   // The check's result may have overtaken this answer, so ask once more.
   void refreshCarriers();
   void refreshMe();
+  void refreshFeeds();
 }
 
 export function useVerifyCompany(): UseMutationResult<CarrierProfile, Error, CompanyInput> {

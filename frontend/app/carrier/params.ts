@@ -1,3 +1,5 @@
+import type { EmptyVehicle } from "@incotro/domain/empty-vehicles";
+
 export type CarrierParams = {
   /** The tax ID form, for a first check or a new one. */
   CarrierOnboarding: undefined;
@@ -11,7 +13,7 @@ export type CarrierParams = {
   CarrierTrips: undefined;
   CarrierReviews: undefined;
   EmptyVehicles: undefined;
-  EmptyVehicleEditor: { vehicleId: string } | undefined;
+  EmptyVehicleEditor: { vehicle: EmptyVehicle } | undefined;
   EmptyVehicleLoads: { vehicleId: string };
   LoadDetail: { requestId: string };
 };

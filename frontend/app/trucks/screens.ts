@@ -1,4 +1,7 @@
 import type { FlowScreens } from "@/app/navigation/flow-screens";
+import { AvailableTrucks } from "./available-trucks";
 import type { TruckParams } from "./params";
 
-export const truckScreens: FlowScreens<TruckParams> = {};
+export const truckScreens: FlowScreens<TruckParams> = {
+  AvailableTrucks: { getComponent: () => AvailableTrucks },
+};

@@ -1,0 +1,39 @@
+import type { CarrierProfile } from "@incotro/domain/carriers";
+import Settings2 from "lucide-react-native/icons/settings-2";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Column } from "@/components/ui/Column";
+import { IconButton } from "@/components/ui/IconButton";
+import { Rating } from "@/components/ui/Rating";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { VerifiedBadge } from "@/components/VerifiedBadge";
+import { space } from "@/constants/theme";
+
+interface DashboardHeaderProps {
+  carrier: CarrierProfile;
+  onSettings: () => void;
+}
+
+export function DashboardHeader({ carrier, onSettings }: DashboardHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Column grow gap={space.xs}>
+        <Text role="heading" variant="heading" color="onHero" numberOfLines={1}>
+          {carrier.companyName}
+        </Text>
+        <Row wrap gap={space.sm}>
+          {carrier.verification === "verified" && <VerifiedBadge />}
+          <Rating average={carrier.ratingAvg} count={carrier.ratingCount} onHero />
+        </Row>
+      </Column>
+      <IconButton
+        icon={Settings2}
+        variant="hero"
+        label={t("carrier.settings.title")}
+        onPress={onSettings}
+      />
+    </Row>
+  );
+}

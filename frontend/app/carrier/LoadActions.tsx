@@ -1,0 +1,77 @@
+import { threadIdOf } from "@incotro/domain/chat";
+import { isLiveOffer } from "@incotro/domain/negotiation";
+import type { TransportRequest } from "@incotro/domain/requests";
+import { useNavigation } from "@react-navigation/native";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+import type { Action } from "@/components/ui/types";
+import { useMyCarrier } from "@/hooks/carriers";
+import { useMe } from "@/hooks/me";
+import { useFormat } from "@/hooks/use-format";
+
+interface LoadActionsProps {
+  load: TransportRequest;
+}
+
+export function LoadActions({ load }: LoadActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const me = useMe();
+  const carrier = useMyCarrier().data;
+  const { id: requestId, myOffer, tripId } = load;
+  const offer = {
+    label: t("carrier.load.offer"),
+    onPress: () => navigation.navigate("MakeOffer", { requestId }),
+  };
+
+  function besideChat(main: Action): ReactElement {
+    return (
+      <Row>
+        <IconButton
+          icon={MessageCircle}
+          label={t("carrier.load.ask")}
+          onPress={() => navigation.navigate("Thread", { threadId: threadIdOf(requestId, me.id) })}
+        />
+        <Button {...main} style={styles.main} />
+      </Row>
+    );
+  }
+
+  if (tripId) {
+    return besideChat({
+      label: t("carrier.load.trip"),
+      onPress: () => navigation.navigate("TripTracker", { tripId }),
+    });
+  }
+  if (myOffer && (isLiveOffer(myOffer.status) || load.status !== "open")) {
+    return besideChat({
+      label: t("carrier.load.offered", { price: format.money(myOffer.price, myOffer.currency) }),
+      onPress: () => navigation.navigate("OfferDetail", { offerId: myOffer.id }),
+    });
+  }
+  // While the profile is still loading the button stays usable: the server has the last word.
+  if (carrier === undefined || carrier?.verification === "verified") return besideChat(offer);
+
+  const obstacle = carrier?.verification ?? "noProfile";
+  return (
+    <>
+      <Button {...offer} disabledReason={t(`carrier.load.cannotOffer.${obstacle}`)} />
+      {(obstacle === "noProfile" || obstacle === "rejected") && (
+        <Button
+          label={t("carrier.company.verify")}
+          variant="ghost"
+          compact
+          onPress={() => navigation.navigate("CarrierOnboarding")}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flex: 1 } });

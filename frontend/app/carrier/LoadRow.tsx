@@ -1,0 +1,39 @@
+import { isLiveOffer } from "@incotro/domain/negotiation";
+import type { TransportRequest } from "@incotro/domain/requests";
+import { useNavigation } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RequestRow } from "@/components/RequestRow";
+import { Pill } from "@/components/ui/Pill";
+import { useFormat } from "@/hooks/use-format";
+
+interface LoadRowProps {
+  load: TransportRequest;
+  /** A pill that says why the load is listed. */
+  children?: ReactNode;
+}
+
+export function LoadRow({ load, children }: LoadRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { myOffer } = load;
+  return (
+    <RequestRow
+      request={load}
+      onPress={() => navigation.navigate("LoadDetail", { requestId: load.id })}
+    >
+      {children}
+      {myOffer && isLiveOffer(myOffer.status) && (
+        <Pill
+          tone="success"
+          icon={Check}
+          label={t("carrier.load.offered", {
+            price: format.money(myOffer.price, myOffer.currency),
+          })}
+        />
+      )}
+    </RequestRow>
+  );
+}

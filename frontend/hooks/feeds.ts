@@ -1,0 +1,44 @@
+import type { Answer } from "@incotro/domain/api/endpoints";
+import type { RequestType } from "@incotro/domain/cargo";
+import type { TransportRequest } from "@incotro/domain/requests";
+import { usePagedList, type PagedQuery } from "@/hooks/paged-list";
+import { requestKeys } from "@/hooks/requests";
+import { api } from "@/services/api";
+import { onChanged } from "@/services/live-updates";
+import { queryClient } from "@/services/query-client";
+
+export type MatchedLoad = Answer<"GET /requests/for-you">["items"][number];
+export type ReturnLoad = Answer<"GET /empty-vehicles/:id/loads">["items"][number];
+
+const feedsKey = [...requestKeys.lists, "feeds"];
+
+export function useForYou(type?: RequestType): PagedQuery<MatchedLoad> {
+  return usePagedList({
+    queryKey: [...feedsKey, "for-you", { type }],
+    fetchPage: (cursor) => api("GET /requests/for-you", { query: { type, cursor } }),
+  });
+}
+
+export function useEmergencies(): PagedQuery<TransportRequest> {
+  return usePagedList({
+    queryKey: [...feedsKey, "emergencies"],
+    fetchPage: (cursor) => api("GET /requests/emergencies", { query: { cursor } }),
+  });
+}
+
+export function useReturnLoads(vehicleId: string): PagedQuery<ReturnLoad> {
+  return usePagedList({
+    queryKey: [...feedsKey, "return-loads", vehicleId],
+    fetchPage: (cursor) =>
+      api("GET /empty-vehicles/:id/loads", { params: { id: vehicleId }, query: { cursor } }),
+  });
+}
+
+export function refreshFeeds(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: feedsKey });
+}
+
+onChanged("feed", refreshFeeds);
+onChanged("offer", refreshFeeds);
+// The profile's county, regions and routes decide what the feeds hold.
+onChanged("carrier", refreshFeeds);
