@@ -54,7 +54,7 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
       onRefresh={query.refetch}
     >
       {!isOpen && <StatusPill status={load.status} wide />}
-      <RequestTicket load={load} />
+      <RequestTicket request={load} />
       {(load.description !== "" || load.photos.length > 0) && (
         <Section title={t("carrier.load.description")}>
           <Card>
