@@ -7,7 +7,7 @@ const ASSETS = "../frontend/assets";
 const config: ExpoConfig = {
   ...describeApp(ASSETS),
   platforms: ["ios", "android", "web"],
-  web: { output: "single" },
+  web: { output: "single", favicon: `${ASSETS}/favicon.png` },
 };
 
 export default config;

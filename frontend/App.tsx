@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -53,6 +54,7 @@ export function App({ services }: AppProps): ReactElement | null {
             <CrashGuard>
               <Navigation />
             </CrashGuard>
+            <StatusBar style="auto" />
             <Toasts />
             <ConfirmationHost />
           </KeyboardProvider>
