@@ -1,9 +1,15 @@
 /// <reference types="expo/types" />
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { createElement, lazy, Suspense } from "react";
 import { Platform } from "react-native";
-import { BrowserApp } from "./app/browser/BrowserApp";
-import { PhoneApp } from "./app/phone/PhoneApp";
 
-// Imports are inlined where they are used, so only the chosen set of services is ever loaded.
-registerRootComponent(Platform.OS === "web" ? BrowserApp : PhoneApp);
+// Each set of services breaks on the other platform as soon as it is imported.
+const DevApp = lazy(async () => ({
+  default:
+    Platform.OS === "web"
+      ? (await import("./app/browser/BrowserApp")).BrowserApp
+      : (await import("./app/phone/PhoneApp")).PhoneApp,
+}));
+
+registerRootComponent(() => createElement(Suspense, null, createElement(DevApp)));

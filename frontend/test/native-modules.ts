@@ -15,4 +15,4 @@ jest.mock(
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
 
-jest.mock("@/i18n/bundled-words");
+jest.mock("@/i18n/bundled-words", () => jest.requireActual("./words-from-disk"));
