@@ -6,8 +6,7 @@ import { useTranslation } from "react-i18next";
 import { SelectField, type SelectFieldProps } from "@/components/ui/SelectField";
 import { useServices } from "@/hooks/services";
 import { useFormat } from "@/hooks/use-format";
-import { useNow } from "@/hooks/use-now";
-import { calendarDay } from "@/utils/calendar-day";
+import { useToday } from "@/hooks/use-today";
 
 interface DayFieldProps extends Omit<SelectFieldProps, "onPress"> {
   onChange: (day: string) => void;
@@ -22,7 +21,7 @@ export function DayField({ value, onChange, firstDay, ...field }: DayFieldProps)
   const format = useFormat();
   const { DayPicker } = useServices();
   const [isOpen, setOpen] = useState(false);
-  const today = calendarDay(new Date(useNow()));
+  const today = useToday();
   const earliest = later(today, firstDay);
 
   return (

@@ -2,8 +2,10 @@ import type { TransportRequest } from "@incotro/domain/requests";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CargoFacts } from "@/components/CargoFacts";
+import { PhotoStrip } from "@/components/PhotoStrip";
 import { RouteLine } from "@/components/RouteLine";
 import { Fact } from "@/components/ui/Fact";
+import { Text } from "@/components/ui/Text";
 import { Ticket } from "@/components/ui/Ticket";
 import { TicketTear } from "@/components/ui/TicketTear";
 import { useFormat } from "@/hooks/use-format";
@@ -12,11 +14,11 @@ interface RequestTicketProps {
   request: TransportRequest;
 }
 
-/** All that a price depends on: the way, the dates, the cargo and the reference estimate. */
+/** All that a price depends on: the way, the dates, the cargo, the words and the photos. */
 export function RequestTicket({ request }: RequestTicketProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { distanceKm, estimateRef } = request;
+  const { distanceKm, estimateRef, description, photos } = request;
   return (
     <Ticket>
       <RouteLine from={request.pickup} to={request.dropoff} detailed />
@@ -40,6 +42,9 @@ export function RequestTicket({ request }: RequestTicketProps): ReactElement {
           hint={t("terms.referenceOnly")}
         />
       )}
+      {(description !== "" || photos.length > 0) && <TicketTear />}
+      {description !== "" && <Text selectable>{description}</Text>}
+      <PhotoStrip urls={photos} />
     </Ticket>
   );
 }

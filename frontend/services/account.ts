@@ -1,5 +1,6 @@
 import type { SignedIn } from "@incotro/domain/accounts";
 import { Image } from "expo-image";
+import { clearDrafts, useDrafts } from "@/store/drafts";
 import { useMessageDrafts } from "@/store/message-drafts";
 import { useOutboxStore } from "@/store/outbox";
 import { NO_SESSION, useSession } from "@/store/session";
@@ -13,6 +14,7 @@ export async function restoreAccount({ tokenStore }: Services): Promise<void> {
     tokenStore.read().catch(() => null),
     useSession.persist.rehydrate(),
     useOutboxStore.persist.rehydrate(),
+    useDrafts.persist.rehydrate(),
     useMessageDrafts.persist.rehydrate(),
   ]);
   const { user } = useSession.getState();
@@ -39,6 +41,7 @@ export async function forgetAccount(services: Services): Promise<void> {
 async function eraseAccountData({ photoFiles }: Services): Promise<void> {
   // An emergency written while signed out belongs to whoever signs in next.
   useOutboxStore.setState(({ items }) => ({ items: items.filter((item) => !item.ownerId) }));
+  clearDrafts();
   useMessageDrafts.setState({}, true);
   await Promise.all([eraseCache(), photoFiles.removeAll(), Image.clearDiskCache()]);
 }

@@ -31,6 +31,13 @@ export function forgetUploads({ id, photos }: OutboxItem): void {
 
 /** Takes an item out of the outbox for good, with its photo files. */
 export async function discardItem(photoFiles: PhotoFiles, id: string): Promise<void> {
-  const files = removeItem(id)?.photos.flatMap((photo) => photo.file ?? []) ?? [];
+  await removePhotoFiles(photoFiles, removeItem(id)?.photos);
+}
+
+export async function removePhotoFiles(
+  photoFiles: PhotoFiles,
+  photos: OutboxItem["photos"] = [],
+): Promise<void> {
+  const files = photos.flatMap((photo) => photo.file ?? []);
   await Promise.allSettled(files.map((file) => photoFiles.remove(file)));
 }

@@ -1,3 +1,4 @@
 import type { TabScreen } from "@/app/navigation/flow-screens";
+import { Home } from "./home";
 
-export const homeTab: TabScreen = () => () => null;
+export const homeTab: TabScreen = () => Home;

@@ -1,5 +1,6 @@
 import type { Place } from "@incotro/domain/places";
 import type { RequestType } from "@incotro/domain/cargo";
+import type { TransportRequest } from "@incotro/domain/requests";
 
 /** What "Request this truck" brings to the wizard. */
 export interface RequestPrefill {
@@ -10,5 +11,7 @@ export interface RequestPrefill {
 }
 
 export type PostRequestParams = {
-  PostRequest: { type?: RequestType; prefill?: RequestPrefill } | undefined;
+  PostRequest:
+    { type?: RequestType; prefill?: RequestPrefill; copyOf?: TransportRequest } | undefined;
+  EditRequest: { requestId: string };
 };

@@ -1,0 +1,56 @@
+import { REQUEST_TYPES, type RequestType } from "@incotro/domain/cargo";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Column } from "@/components/ui/Column";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { requestTypeIcons } from "@/constants/icons";
+import { radius, space } from "@/constants/theme";
+import { themedStyles, useColors } from "@/hooks/use-theme";
+
+interface TypeTilesProps {
+  onPick: (type: RequestType) => void;
+}
+
+export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+
+  return (
+    <Column>
+      <Text role="heading" variant="overline" color="onHeroMuted">
+        {t("home.post")}
+      </Text>
+      <View style={styles.grid}>
+        {REQUEST_TYPES.map((type) => {
+          const Icon = requestTypeIcons[type];
+          return (
+            <Touchable key={type} onPress={() => onPick(type)} style={styles.tile}>
+              <Icon size={28} color={colors.accent} />
+              <Text variant="label" color="onHero">
+                {t(`terms.requestType.${type}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    justifyContent: "space-between",
+    gap: space.md,
+    paddingVertical: space.lg,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.heroRaised,
+  },
+}));

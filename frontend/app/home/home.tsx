@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import Truck from "lucide-react-native/icons/truck";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { QueuedRequestCard } from "@/app/requests/QueuedRequestCard";
+import { HeroPage } from "@/components/ui/HeroPage";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { useOutbox } from "@/hooks/outbox";
+import { useMyRequests } from "@/hooks/requests";
+import { HomeHeader } from "./HomeHeader";
+import { MyRequests } from "./MyRequests";
+import { TypeTiles } from "./TypeTiles";
+import { UnfinishedDraft } from "./UnfinishedDraft";
+
+export function Home(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const requests = useMyRequests();
+  const queued = useOutbox("request");
+
+  return (
+    <HeroPage
+      header={<HomeHeader />}
+      hero={<TypeTiles onPick={(type) => navigate("PostRequest", { type })} />}
+      onRefresh={requests.refetch}
+    >
+      {queued.map((item) => (
+        <QueuedRequestCard key={item.id} item={item} />
+      ))}
+      <UnfinishedDraft />
+      <ListGroup>
+        <ListRow
+          icon={Truck}
+          label={t("home.trucks")}
+          hint={t("home.trucksHint")}
+          onPress={() => navigate("AvailableTrucks")}
+        />
+      </ListGroup>
+      <MyRequests query={requests} />
+    </HeroPage>
+  );
+}
