@@ -1,7 +1,9 @@
+import type { AlertReason } from "@incotro/domain/matching";
 import type { OfferAction } from "@incotro/domain/negotiation";
 import type { Side } from "@incotro/domain/people";
 import type { ReportSubject } from "@incotro/domain/safety";
 
+import type { CarrierRow } from "./db/tables/carriers";
 import type { OfferRow, RequestRow, ReviewRow, TripRow } from "./db/tables/deals";
 
 /** What features tell one another, so that none imports those that react to it. Rows are as changed. */
@@ -15,6 +17,11 @@ export interface Events {
   "request.bookingCancelled": { request: RequestRow; reason: string };
   /** Its trip with that carrier fell through. */
   "request.reopened": { request: RequestRow; formerCarrierId: string };
+
+  /** These carriers, perhaps thousands, are to be told of an open request. */
+  "carriers.alerted": { request: RequestRow; carrierIds: string[]; reason: AlertReason };
+  /** Verified or rejected while the carrier was no longer waiting for the answer. */
+  "carrier.checkedLater": { carrier: CarrierRow };
 
   "offer.made": { offer: OfferRow; request: RequestRow };
   "offer.moved": { offer: OfferRow; request: RequestRow; by: Side; action: OfferAction };

@@ -43,6 +43,7 @@ export const LIMITS = {
   noShowGraceMinutes: 30,
   reviewEditDays: 14,
 
+  taxRetryHours: 6,
   regions: 100,
   routes: 100,
   widerAlertMinutes: 5,

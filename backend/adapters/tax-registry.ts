@@ -10,6 +10,8 @@ export interface RegisteredCompany {
 }
 
 export interface TaxRegistry {
+  /** What the registry allows of all our processes together. */
+  limit?: { idsPerCall: number; msBetweenCalls: number };
   /** An ID missing from the answer, like a rejection, means that the registry couldn't say. */
   lookUp: (
     taxIds: string[],

@@ -1,6 +1,7 @@
 import type { Feature } from "../feature";
 import { accounts } from "./accounts/feature";
 import { auth } from "./auth/feature";
+import { carriers } from "./carriers/feature";
 import { health } from "./health/feature";
 
 /** Listeners to one event run in this order. */
@@ -9,4 +10,5 @@ export const features: Feature[] = [
   health,
   auth,
   accounts,
+  carriers,
 ];

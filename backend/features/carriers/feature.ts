@@ -1,0 +1,16 @@
+import type { Feature } from "../../feature";
+import { checkCompanies } from "./company-check";
+import { changeCoverage, eraseCarrier, readCarrier } from "./profile";
+import { verifyCompany } from "./verification";
+
+export const carriers: Feature = {
+  routes: {
+    "POST /carriers/verify": (ctx, { viewer, body }) => verifyCompany(ctx, viewer.id, body),
+    "GET /carriers/me": (ctx, { viewer }) => readCarrier(ctx, viewer.id, viewer.id),
+    "PATCH /carriers/me": (ctx, { viewer, body }) => changeCoverage(ctx, viewer.id, body),
+    "GET /carriers/:userId": (ctx, { viewer, params }) =>
+      readCarrier(ctx, viewer.id, params.userId),
+  },
+  jobs: [checkCompanies],
+  listeners: { "account.deleting": (tx, { userId }) => eraseCarrier(tx, userId) },
+};
