@@ -1,0 +1,103 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import * as ImagePicker from "expo-image-picker";
+import { openURL } from "expo-linking";
+import { Settings } from "luxon";
+import { Platform } from "react-native";
+import MapView from "react-native-maps";
+import { SafetyActions } from "@/app/emergency/SafetyActions";
+import { PhotoSourceSheet } from "@/components/PhotoSourceSheet";
+import { ServicesContext } from "@/hooks/services";
+import { phoneMaps } from "@/services/phone/maps";
+import { PhoneDayPicker } from "@/services/phone/PhoneDayPicker";
+import { phonePhotoFiles } from "@/services/phone/photo-files";
+import { restorePreferences } from "@/store/preferences";
+
+jest.mock("@react-native-community/datetimepicker", () => () => null);
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: () => null,
+  PROVIDER_GOOGLE: "google",
+}));
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
+jest.mock("expo-image-picker", () => ({
+  PermissionStatus: { DENIED: "denied" },
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  getMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
+  launchImageLibraryAsync: () => Promise.reject(new Error("Missing permission")),
+  launchCameraAsync: jest.fn(),
+}));
+
+const CLUJ = { lat: 46.77121, lng: 23.62363 };
+
+beforeAll(restorePreferences);
+
+test("10 March picked at 00:30 in Bucharest is 10 March", async () => {
+  Settings.defaultZone = "Europe/Bucharest";
+  const onPick = jest.fn();
+  render(<PhoneDayPicker title="Day" day="2027-03-08" firstDay="2027-03-08" onPick={onPick} />);
+
+  fireEvent(
+    screen.UNSAFE_getByType(DateTimePicker),
+    "valueChange",
+    {},
+    new Date("2027-03-09T22:30:00Z"),
+  );
+  if (Platform.OS === "ios") await userEvent.press(screen.getByText("Done"));
+  expect(onPick).toHaveBeenCalledWith("2027-03-10");
+});
+
+test("an unsent photo outlives the cache, and uploads with a uri, a name and a type", async () => {
+  const append = jest.spyOn(FormData.prototype, "append");
+  const cached = new File(Paths.cache, "picked.jpg");
+  cached.write("jpeg");
+
+  const name = await phonePhotoFiles.keep(cached.uri);
+  cached.delete();
+  await phonePhotoFiles.uploadForm(name);
+
+  const uri = await phonePhotoFiles.displayUri(name);
+  expect(uri).toContain(Paths.document.uri);
+  expect(append).toHaveBeenCalledWith("file", { uri, name, type: "image/jpeg" });
+  await phonePhotoFiles.remove(name);
+  expect(await phonePhotoFiles.uploadForm(name)).toBeNull();
+});
+
+test("a denied camera or library is explained, with a way to Settings", async () => {
+  const openSettings = jest.fn();
+  render(
+    <ServicesContext value={{ openSettings }}>
+      <PhotoSourceSheet visible room={8} />
+    </ServicesContext>,
+  );
+
+  await userEvent.press(screen.getByText("Take a photo"));
+  expect(screen.getByText(/turn on Camera/)).toBeVisible();
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  await userEvent.press(screen.getByText("Choose from your photos"));
+  expect(screen.getByText(/turn on Photos/)).toBeVisible();
+  await userEvent.press(screen.getByText("Open Settings"));
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("the pin is wherever Google's map comes to rest", () => {
+  const onSettle = jest.fn();
+  render(<phoneMaps.PinMap view={{ centre: CLUJ, zoom: 14 }} onSettle={onSettle} />);
+  const map = screen.UNSAFE_getByType(MapView);
+
+  fireEvent(map, "regionChangeComplete", { latitude: 46.74, longitude: 23.49 });
+  expect(map.props.provider).toBe("google");
+  expect(onSettle).toHaveBeenCalledWith({ lat: 46.74, lng: 23.49 });
+});
+
+test("112 and the position by SMS go through the phone's own apps", async () => {
+  render(<SafetyActions place={CLUJ} />);
+
+  await userEvent.press(screen.getByText(/Call 112/));
+  expect(openURL).toHaveBeenLastCalledWith("tel:112");
+  await userEvent.press(screen.getByText(/by SMS/));
+  expect(openURL).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^sms:.body=.*46\.77121%2C%2023\.62363$/),
+  );
+});
