@@ -4,6 +4,7 @@ import type { Side } from "@incotro/domain/people";
 import type { ReportSubject } from "@incotro/domain/safety";
 
 import type { CarrierRow } from "./db/tables/carriers";
+import type { MessageRow, ThreadRow } from "./db/tables/chat";
 import type { OfferRow, RequestRow, ReviewRow, TripRow } from "./db/tables/deals";
 
 /** What features tell one another, so that none imports those that react to it. Rows are as changed. */
@@ -34,10 +35,14 @@ export interface Events {
   "trip.changed": { trip: TripRow };
   "review.written": { review: ReviewRow };
 
+  "message.sent": { message: MessageRow; thread: ThreadRow };
+  "thread.read": { threadId: string; readerId: string };
+
   /** Each feature removes its part, or refuses. The user's row is still whole. */
   "account.deleting": { userId: string };
   "account.suspended": { userId: string };
   "user.blocked": { blockerId: string; blockedId: string };
+  "user.unblocked": { blockerId: string; blockedId: string };
   /** The feature that owns the subject hides it. */
   "content.hidden": { subject: ReportSubject; id: string };
 }

@@ -34,6 +34,7 @@ export const ERRORS = {
   vehicle_expired: [409, "The empty vehicle's date has passed."],
   tax_id_taken: [409, "This tax ID belongs to another verified carrier."],
   goods_on_board: [409, "Deliver the goods on board first."],
+  too_many_passkeys: [409, "Remove a passkey before adding another."],
   too_large: [413, "That is too large."],
   unsupported_type: [415, "That kind of content is not accepted."],
   too_many_requests: [429, "Too many tries. Wait a while."],

@@ -19,6 +19,8 @@ export const LIMITS = {
   noteLength: 500,
   commentLength: 1000,
   pushTokenLength: 512,
+  passkeys: 20,
+  noticeDays: 60,
 
   photos: 8,
   photoBytes: 10 * 1024 * 1024,

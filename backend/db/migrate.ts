@@ -6,6 +6,8 @@ import { media } from "./migrations/002-media";
 import { carriers } from "./migrations/003-carriers";
 import { deals } from "./migrations/004-deals";
 import { chat } from "./migrations/005-chat";
+import { notices } from "./migrations/006-notices";
+import { passkeysAndSafety } from "./migrations/007-passkeys-and-safety";
 
 /** Once released, a migration is never edited: add the next one. */
 const MIGRATIONS = {
@@ -14,6 +16,8 @@ const MIGRATIONS = {
   "003-carriers": carriers,
   "004-deals": deals,
   "005-chat": chat,
+  "006-notices": notices,
+  "007-passkeys-and-safety": passkeysAndSafety,
 };
 
 function migrationOf(statements: string): Migration {

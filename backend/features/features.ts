@@ -2,7 +2,11 @@ import type { Feature } from "../feature";
 import { accounts } from "./accounts/feature";
 import { auth } from "./auth/feature";
 import { carriers } from "./carriers/feature";
+import { chat } from "./chat/feature";
 import { health } from "./health/feature";
+import { notifications } from "./notifications/feature";
+import { passkeys } from "./passkeys/feature";
+import { safety } from "./safety/feature";
 
 /** Listeners to one event run in this order. */
 // prettier-ignore
@@ -11,4 +15,8 @@ export const features: Feature[] = [
   auth,
   accounts,
   carriers,
+  passkeys,
+  chat,
+  safety,
+  notifications,
 ];
