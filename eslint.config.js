@@ -113,6 +113,7 @@ export default defineConfig(
       ],
     },
   },
+  { name: "Playwright's fixtures", files: ["test/**"], rules: { "no-empty-pattern": "off" } },
   {
     // These rules run the React Compiler, which is slow, and take Playwright's `use` for a hook.
     name: "not React",

@@ -2,7 +2,12 @@ import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import { LIMITS } from "@incotro/domain/limits";
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from "fastify";
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+} from "fastify";
 
 import type { Context } from "../context";
 import type { Feature } from "../feature";
@@ -43,7 +48,7 @@ export async function buildHttp(ctx: Context, features: Feature[]): Promise<Fast
   const { TRUST_PROXY } = ctx.settings;
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MOST_BODY_BYTES,
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
     frameworkErrors: (error, _request, reply) => refuse(error, reply),

@@ -1,0 +1,122 @@
+import path from "node:path";
+import { AxeBuilder } from "@axe-core/playwright";
+import type { Page, Route } from "@playwright/test";
+import type { EndpointName } from "@incotro/domain/api/endpoints";
+import { Refusal } from "@incotro/domain/errors";
+import { languageSchema } from "@incotro/domain/accounts";
+import { expect, test, type Fixtures } from "./fixtures";
+import { isCallTo, pendingRequests } from "./network";
+import type { PictureOrder } from "./take-pictures";
+import { ROOT } from "./web-export";
+
+type Reach = (fixtures: Fixtures) => Promise<Page>;
+type State = "ready" | "loading" | "error";
+
+/** Set by `npm run screens`. Without it, each scene is checked once and no picture is kept. */
+const wantsPictures = Boolean(process.env.PICTURE_ORDER);
+const order: PictureOrder = process.env.PICTURE_ORDER
+  ? JSON.parse(process.env.PICTURE_ORDER)
+  : { languages: ["ro"], themes: ["light"], widths: [390], height: 844 };
+
+/** Resolves once fonts and images are in, and some frames have passed with no element changing. */
+function nextStillFrames() {
+  return new Promise<void>((resolve) => {
+    let stillFrames = 0;
+    let frames = 0;
+    // A placeholder pulses for ever, so styles count only for as long as an entrance can take.
+    const observer = new MutationObserver((changes) => {
+      if (frames < 45 || changes.some((change) => change.type === "childList")) stillFrames = 0;
+    });
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    requestAnimationFrame(function count() {
+      const busy =
+        document.fonts.status !== "loaded" ||
+        document
+          .getAnimations()
+          .some((it) => it.playState === "running" && it.effect?.getTiming().iterations === 1);
+      frames += 1;
+      stillFrames = busy ? 0 : stillFrames + 1;
+      if (stillFrames < 12) return void requestAnimationFrame(count);
+      observer.disconnect();
+      resolve();
+    });
+  });
+}
+
+async function settle(page: Page, held?: EndpointName) {
+  await expect(async () => {
+    const before = await page.locator("body").innerText();
+    await page.evaluate(nextStillFrames);
+    const awaited = pendingRequests(page).filter((request) => !held || !isCallTo(held, request));
+    expect(awaited.map((request) => request.url())).toEqual([]);
+    expect(before.trim()).not.toBe("");
+    expect(await page.locator("body").innerText()).toBe(before);
+  }).toPass({ intervals: [0], timeout: 30_000 });
+}
+
+async function inspect(page: Page, variant: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+    .setLegacyMode() // Saves opening a second page, which only cross-origin frames need.
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  expect.soft(serious, `WCAG faults in ${variant}`).toEqual([]);
+
+  const text = await page.locator("body").innerText();
+  const leaks = text.match(/\{\{.*?\}\}|\bundefined\b|\bNaN\b|^[a-z][A-Za-z]+(\.\w+)+$/gm);
+  expect.soft(leaks, `Untranslated text in ${variant}`).toBeNull();
+}
+
+async function capture(page: Page, file: string, held?: EndpointName) {
+  for (const theme of order.themes) {
+    await page.emulateMedia({ colorScheme: theme === "dark" ? "dark" : "light" });
+    for (const width of order.widths) {
+      await page.setViewportSize({ width, height: order.height });
+      await settle(page, held);
+      if (wantsPictures) await page.screenshot({ path: `${file}.${theme}.${width}.png` });
+    }
+    await inspect(page, `the ${theme} theme`);
+  }
+}
+
+function stage(state: State, endpoint: EndpointName) {
+  return async (route: Route) => {
+    if (!isCallTo(endpoint, route.request())) return route.fallback();
+    if (state === "error")
+      await route.fulfill({ status: 500, json: new Refusal("internal").toBody() });
+  };
+}
+
+/**
+ * Lists a screen in one of its states. `reach` gets there as a user would, in any language.
+ * `loads` names the call that fills the screen: holding and failing it gives two more pictures.
+ */
+export function scene(name: string, reach: Reach, { loads }: { loads?: EndpointName } = {}) {
+  const states: State[] = wantsPictures && loads ? ["ready", "loading", "error"] : ["ready"];
+  for (const code of order.languages) {
+    for (const state of states) {
+      const title = state === "ready" ? name : `${name}-${state}`;
+      test.describe(code, () => {
+        test.use({ language: languageSchema.parse(code) });
+        test(title, async ({ server, open, t, language, preparations }, { titlePath }) => {
+          if (loads && state !== "ready") {
+            preparations.push((page) => page.route("**", stage(state, loads)));
+          }
+          const page = await reach({ server, open, t, language });
+          if (state === "error") {
+            await page
+              .getByRole("button", { name: t("common.retry") })
+              .first()
+              .waitFor();
+          }
+          const flow = path.parse(titlePath[0] ?? "").name;
+          const file = path.join(ROOT, "screens", flow, `${title}.${language}`);
+          await capture(page, file, state === "loading" ? loads : undefined);
+        });
+      });
+    }
+  }
+}
