@@ -25,7 +25,7 @@ const WORD_END = `(?![${LETTERS}])`;
 const MARK = raw`[^\d${LETTERS}]`;
 const STARTS = raw`(?<!\d[.,:/]?)`;
 const ENDS = raw`(?![.,:/]?\d)`;
-const STARTS_ALONE = raw`(?<!\d[ .,/*-]?|\+)`;
+const STARTS_ALONE = raw`(?<!\d[ .,)]?|\d ?[/*-] ?|\+)`;
 
 const DAY = raw`(?:[12]\d|3[01]|0?[1-9])`;
 const MONTH = "(?:1[0-2]|0?[1-9])";
