@@ -1,7 +1,11 @@
 export type SignInParams = {
   Welcome: undefined;
+  EnterEmail: undefined;
+  EnterCode: { email: string };
 };
 
 export type SetupParams = {
-  ChooseLanguage: undefined;
+  StartSetup: undefined;
+  FirstProfile: undefined;
+  PasskeyOffer: undefined;
 };

@@ -1,0 +1,63 @@
+import { emailSchema } from "@incotro/domain/accounts";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import type { ScreenProps } from "@/app/navigation/routes";
+import { Button } from "@/components/ui/Button";
+import { ErrorBanner } from "@/components/ui/ErrorBanner";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Page } from "@/components/ui/Page";
+import { useSendCode } from "@/hooks/sign-in";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { StepIntro } from "./StepIntro";
+
+const emailForm = z.object({ email: emailSchema });
+
+export function EnterEmail({ navigation }: ScreenProps<"EnterEmail">): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useSchemaForm(emailForm, { email: "" });
+  const sendCode = useSendCode();
+
+  function askForCode(params: { email: string }): void {
+    navigation.navigate("EnterCode", params);
+  }
+
+  const send = handleSubmit(({ email }) => {
+    if (!sendCode.isPending) sendCode.mutate(email, { onSuccess: () => askForCode({ email }) });
+  });
+
+  return (
+    <Page
+      warm
+      footer={
+        <Button
+          variant="accent"
+          label={t("signIn.email.send")}
+          busy={sendCode.isPending}
+          onPress={send}
+        />
+      }
+    >
+      <StepIntro title={t("signIn.email.title")} lead={t("signIn.email.lead")} />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t("signIn.email.label")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={() => send()}
+      />
+      <ErrorBanner error={sendCode.error} />
+      <Button
+        variant="ghost"
+        compact
+        label={t("signIn.email.haveCode")}
+        onPress={handleSubmit(askForCode)}
+      />
+    </Page>
+  );
+}
