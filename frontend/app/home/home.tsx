@@ -3,11 +3,13 @@ import Truck from "lucide-react-native/icons/truck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueuedRequestCard } from "@/app/requests/QueuedRequestCard";
+import { LiveTripCard } from "@/components/LiveTripCard";
 import { HeroPage } from "@/components/ui/HeroPage";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useOutbox } from "@/hooks/outbox";
 import { useMyRequests } from "@/hooks/requests";
+import { useCurrentTrips } from "@/hooks/trips";
 import { HomeHeader } from "./HomeHeader";
 import { MyRequests } from "./MyRequests";
 import { TypeTiles } from "./TypeTiles";
@@ -17,16 +19,24 @@ export function Home(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const requests = useMyRequests();
+  const trips = useCurrentTrips("customer");
   const queued = useOutbox("request");
 
   return (
     <HeroPage
       header={<HomeHeader />}
       hero={<TypeTiles onPick={(type) => navigate("PostRequest", { type })} />}
-      onRefresh={requests.refetch}
+      onRefresh={() => Promise.all([requests.refetch(), trips.refetch()])}
     >
       {queued.map((item) => (
         <QueuedRequestCard key={item.id} item={item} />
+      ))}
+      {trips.items.map((trip) => (
+        <LiveTripCard
+          key={trip.id}
+          trip={trip}
+          onPress={() => navigate("TripTracker", { tripId: trip.id })}
+        />
       ))}
       <UnfinishedDraft />
       <ListGroup>
