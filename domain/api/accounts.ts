@@ -7,7 +7,7 @@ import { noticeSchema } from "../notifications";
 import { blockSchema, newReport } from "../safety";
 import type { EndpointTable } from "./endpoint";
 
-const passkeyName = line(LIMITS.nameLength).min(1);
+export const passkeyName = line(LIMITS.nameLength).min(1);
 const passkeySchema = z.object({
   id: idSchema,
   name: z.string(),

@@ -1,6 +1,7 @@
 import type { DayPicker } from "./day-picker";
 import type { Maps } from "./maps";
 import type { PhotoFiles } from "./photo-files";
+import type { PushService } from "./push";
 import type { TokenStore } from "./token-store";
 
 /** All that an entry point hands to the app. */
@@ -11,6 +12,9 @@ export interface Services {
   photoFiles: PhotoFiles;
   maps: Maps;
   DayPicker: DayPicker;
+  /** Hands the user a file to keep. */
+  saveJson: (fileName: string, json: string) => Promise<void>;
+  push?: PushService;
   /** Opens the system's settings for this app, where there are any. */
   openSettings?: () => Promise<void>;
 }

@@ -2,6 +2,8 @@ import type { Services } from "@/services/services";
 import { BrowserDayPicker } from "./BrowserDayPicker";
 import { browserMaps } from "./maps";
 import { browserPhotoFiles } from "./photo-files";
+import { browserPush } from "./push";
+import { saveJson } from "./save-json";
 import { browserTokenStore } from "./token-store";
 
 export const browserServices: Services = {
@@ -10,4 +12,6 @@ export const browserServices: Services = {
   photoFiles: browserPhotoFiles,
   maps: browserMaps,
   DayPicker: BrowserDayPicker,
+  saveJson,
+  push: browserPush,
 };

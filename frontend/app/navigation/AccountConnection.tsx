@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { usePush } from "@/app/account/use-push";
 import { useKeepMeFresh, useMe } from "@/hooks/me";
 import { useServices } from "@/hooks/services";
 import { startOutboxSender } from "@/services/outbox-sender";
@@ -14,6 +15,7 @@ export function AccountConnection(): null {
   const accountId = useMe().id;
 
   useKeepMeFresh();
+  usePush();
   useEffect(() => keepStoringCache(accountId), [accountId]);
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import type { Services } from "@/services/services";
 import { phoneMaps } from "./maps";
 import { PhoneDayPicker } from "./PhoneDayPicker";
 import { phonePhotoFiles } from "./photo-files";
+import { saveJson } from "./save-json";
 import { phoneTokenStore } from "./token-store";
 
 export function phoneServices(serverUrl: string): Services {
@@ -12,6 +13,7 @@ export function phoneServices(serverUrl: string): Services {
     photoFiles: phonePhotoFiles,
     maps: phoneMaps,
     DayPicker: PhoneDayPicker,
+    saveJson,
     openSettings,
   };
 }
