@@ -1,8 +1,9 @@
-import { profileInput } from "@incotro/domain/accounts";
+import { profileInput, type AccountChanges } from "@incotro/domain/accounts";
 import { countySchema } from "@incotro/domain/regions";
 import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Button } from "@/components/ui/Button";
 import { ErrorBanner } from "@/components/ui/ErrorBanner";
@@ -23,7 +24,7 @@ export function EditProfile({ navigation }: ScreenProps<"EditProfile">): ReactEl
   const me = useMe();
   const update = useUpdateMe();
   const { counties } = useRegionOptions();
-  const form = useSchemaForm(profileForm, {
+  const form = useSchemaForm<z.input<typeof profileForm>, AccountChanges>(profileForm, {
     displayName: me.displayName ?? "",
     phone: me.phone ?? "",
     county: me.county,
