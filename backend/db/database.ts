@@ -4,6 +4,7 @@ import type { AccountTables } from "./tables/accounts";
 import type { CarrierTables } from "./tables/carriers";
 import type { ChatTables } from "./tables/chat";
 import type { DealTables } from "./tables/deals";
+import type { FeedTables } from "./tables/feeds";
 import type { MediaTables } from "./tables/media";
 import type { NoticeTables } from "./tables/notices";
 import type { PasskeyTables } from "./tables/passkeys";
@@ -18,6 +19,7 @@ export interface Tables
     SafetyTables,
     CarrierTables,
     DealTables,
+    FeedTables,
     MediaTables {}
 
 export type Database = Kysely<Tables>;

@@ -8,6 +8,7 @@ import { deals } from "./migrations/004-deals";
 import { chat } from "./migrations/005-chat";
 import { notices } from "./migrations/006-notices";
 import { passkeysAndSafety } from "./migrations/007-passkeys-and-safety";
+import { feeds } from "./migrations/008-feeds";
 
 /** Once released, a migration is never edited: add the next one. */
 const MIGRATIONS = {
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   "005-chat": chat,
   "006-notices": notices,
   "007-passkeys-and-safety": passkeysAndSafety,
+  "008-feeds": feeds,
 };
 
 function migrationOf(statements: string): Migration {

@@ -3,6 +3,8 @@ import { accounts } from "./accounts/feature";
 import { auth } from "./auth/feature";
 import { carriers } from "./carriers/feature";
 import { chat } from "./chat/feature";
+import { emptyVehicles } from "./empty-vehicles/feature";
+import { feeds } from "./feeds/feature";
 import { health } from "./health/feature";
 import { notifications } from "./notifications/feature";
 import { passkeys } from "./passkeys/feature";
@@ -15,6 +17,8 @@ export const features: Feature[] = [
   auth,
   accounts,
   carriers,
+  feeds,
+  emptyVehicles,
   passkeys,
   chat,
   safety,

@@ -15,3 +15,8 @@ export function blockedBetween(one: UserId, other: UserId): RawBuilder<boolean> 
     select blocker_id from blocks where blocked_id = ${one}
   ))`;
 }
+
+/** Two different users, neither of whom has blocked the other. */
+export function canDeal(one: UserId, other: UserId): RawBuilder<boolean> {
+  return sql`(${other} <> ${one} and not ${blockedBetween(one, other)})`;
+}

@@ -42,6 +42,17 @@ export function castFor({ url, mails, companies, now = () => new Date() }) {
             ...rest,
           },
         }),
+      postTruck: (post?) =>
+        call("POST /empty-vehicles", {
+          body: {
+            vehicleType: "van",
+            origin: PINS.milan,
+            destination: PINS.iasi,
+            date: day(2),
+            capacity: "1.2 t",
+            ...post,
+          },
+        }),
       offer: (request, terms?) => call("POST /offers", { body: offerOn(request, terms) }),
       accept: (offer) =>
         call("POST /offers/:id/accept", { params: offer, body: { version: offer.version } }),

@@ -23,6 +23,9 @@ export const carriers = /* sql */ `
   create table tax_registry_turn (next_call_at timestamptz not null);
   insert into tax_registry_turn values (now());
 
+  create function day_number(day date) returns integer
+  language sql immutable parallel safe return day - date '2000-01-01';
+
   create table empty_vehicles (
     id uuid primary key default gen_random_uuid(),
     seq bigint generated always as identity,
@@ -34,7 +37,7 @@ export const carriers = /* sql */ `
     destination_pin point not null,
     most_detour_km double precision not null,
     date date not null,
-    day_number integer generated always as (date - date '2000-01-01') stored,
+    day_number integer generated always as (day_number(date)) stored,
     capacity text not null,
     note text not null,
     created_at timestamptz not null,

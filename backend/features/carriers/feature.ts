@@ -1,5 +1,6 @@
 import type { Feature } from "../../feature";
 import { checkCompanies } from "./company-check";
+import { readDashboardCounts } from "./dashboard";
 import { changeCoverage, eraseCarrier, readCarrier } from "./profile";
 import { verifyCompany } from "./verification";
 
@@ -8,6 +9,7 @@ export const carriers: Feature = {
     "POST /carriers/verify": (ctx, { viewer, body }) => verifyCompany(ctx, viewer.id, body),
     "GET /carriers/me": (ctx, { viewer }) => readCarrier(ctx, viewer.id, viewer.id),
     "PATCH /carriers/me": (ctx, { viewer, body }) => changeCoverage(ctx, viewer.id, body),
+    "GET /carriers/me/counts": (ctx, { viewer }) => readDashboardCounts(ctx, viewer.id),
     "GET /carriers/:userId": (ctx, { viewer, params }) =>
       readCarrier(ctx, viewer.id, params.userId),
   },
