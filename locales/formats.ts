@@ -1,7 +1,7 @@
 import type { Language } from "@incotro/domain/languages";
 import { COUNTIES, isCounty } from "@incotro/domain/regions";
 import { DateTime } from "luxon";
-import countryNames from "./country-names.json";
+import countryNames from "./country-names.json" with { type: "json" };
 import { localeTag } from "./locale-tags";
 
 interface NamedPlace {
