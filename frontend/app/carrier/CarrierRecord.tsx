@@ -54,7 +54,7 @@ export function CarrierRecord({ carrier }: CarrierRecordProps): ReactElement {
           <Fact label={t("carrier.profile.registered")} value={yearsSince(registeredOn)} />
         )}
         {county && <Fact label={t("carrier.coverage.county")} value={format.region(county)} />}
-        <Fact label={t("carrier.company.taxId")} value={carrier.taxId} />
+        {carrier.taxId !== "" && <Fact label={t("carrier.company.taxId")} value={carrier.taxId} />}
       </Card>
       {vehicleTypes.length > 0 && (
         <Section title={t("carrier.coverage.vehicles")}>

@@ -2,17 +2,15 @@ import type { TransportRequest } from "@incotro/domain/requests";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { PagedList } from "@/components/ui/PagedList";
-import { Text } from "@/components/ui/Text";
-import { space } from "@/constants/theme";
 import { useMyCarrier } from "@/hooks/carriers";
 import { useEmergencies } from "@/hooks/feeds";
 import { useFormat } from "@/hooks/use-format";
+import { GroupHeading } from "./GroupHeading";
 import { LoadRow } from "./LoadRow";
 
 export function Emergencies({ navigation }: ScreenProps<"Emergencies">): ReactElement {
@@ -28,31 +26,17 @@ export function Emergencies({ navigation }: ScreenProps<"Emergencies">): ReactEl
       : t("carrier.emergencies.elsewhere");
   }
 
-  function renderRow(
-    load: TransportRequest,
-    index: number,
-    loads: TransportRequest[],
-  ): ReactElement {
-    const above = loads[index - 1];
-    const startsGroup = groupOf(load) !== (above && groupOf(above));
-    return (
-      <>
-        {startsGroup && (
-          <Text role="heading" variant="section" style={above && styles.laterGroup}>
-            {groupOf(load)}
-          </Text>
-        )}
-        <LoadRow load={load} />
-      </>
-    );
-  }
-
   return (
     <Page scroll={false} title={t("carrier.section.emergencies")}>
       <PagedList
         query={emergencies}
         keyOf={(load) => load.id}
-        renderItem={renderRow}
+        renderItem={(load, index, loads) => (
+          <>
+            <GroupHeading item={load} above={loads[index - 1]} groupOf={groupOf} />
+            <LoadRow load={load} />
+          </>
+        )}
         header={
           county === null && (
             <Banner
@@ -75,5 +59,3 @@ export function Emergencies({ navigation }: ScreenProps<"Emergencies">): ReactEl
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ laterGroup: { marginTop: space.md } });

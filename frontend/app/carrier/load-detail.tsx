@@ -1,15 +1,14 @@
-import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SafetyMenu } from "@/app/account/SafetyMenu";
 import type { ScreenProps } from "@/app/navigation/routes";
-import { PhotoStrip } from "@/components/PhotoStrip";
+import { RequestUnavailable } from "@/app/requests/RequestUnavailable";
 import { RequestTicket } from "@/components/RequestTicket";
 import { RouteMap } from "@/components/RouteMap";
 import { StatusPill } from "@/components/StatusPill";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { Rating } from "@/components/ui/Rating";
 import { Row } from "@/components/ui/Row";
@@ -18,9 +17,8 @@ import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
 import { useRequest } from "@/hooks/requests";
 import { useFormat } from "@/hooks/use-format";
-import { errorCode } from "@/services/api-error";
+import { isRefusal } from "@/services/api-error";
 import { LoadActions } from "./LoadActions";
-import { WaitingPage } from "./WaitingPage";
 
 export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): ReactElement {
   const { t } = useTranslation();
@@ -28,22 +26,8 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
   const query = useRequest(route.params.requestId);
   const load = query.data;
 
-  // What the list had of a load must not stay on screen once the load has closed.
-  if (errorCode(query.error) === "request_closed") {
-    return (
-      <Page title={t("carrier.load.title")}>
-        <EmptyState
-          icon={Lock}
-          title={t("errors.request_closed")}
-          action={{
-            label: t("carrier.load.others"),
-            onPress: () => navigation.popTo("Tabs", { screen: "Carrier" }),
-          }}
-        />
-      </Page>
-    );
-  }
-  if (!load) return <WaitingPage title={t("carrier.load.title")} query={query} />;
+  // What was stored of a load must not stay on screen once the load has closed.
+  if (!load || isRefusal(query.error)) return <RequestUnavailable query={query} />;
 
   const isOpen = load.status === "open";
   return (
@@ -51,18 +35,18 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
       title={t(`terms.requestType.${load.type}`)}
       subtitle={format.age(load.createdAt)}
       footer={(isOpen || load.myOffer) && <LoadActions load={load} />}
+      action={
+        <SafetyMenu
+          subject="request"
+          subjectId={load.id}
+          userId={load.customerId}
+          onBlocked={() => navigation.goBack()}
+        />
+      }
       onRefresh={query.refetch}
     >
       {!isOpen && <StatusPill status={load.status} wide />}
       <RequestTicket request={load} />
-      {(load.description !== "" || load.photos.length > 0) && (
-        <Section title={t("carrier.load.description")}>
-          <Card>
-            {load.description !== "" && <Text>{load.description}</Text>}
-            {load.photos.length > 0 && <PhotoStrip urls={load.photos} />}
-          </Card>
-        </Section>
-      )}
       <Column gap={space.sm}>
         <RouteMap from={load.pickup} to={load.dropoff} />
         {!load.exactPins && <Text variant="caption">{t("carrier.load.approximate")}</Text>}

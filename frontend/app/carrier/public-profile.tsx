@@ -1,27 +1,55 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SafetyMenu } from "@/app/account/SafetyMenu";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Page } from "@/components/ui/Page";
-import { QueryView } from "@/components/ui/QueryView";
+import { Section } from "@/components/ui/Section";
 import { useCarrier } from "@/hooks/carriers";
+import { useMe } from "@/hooks/me";
+import { useReviews } from "@/hooks/reviews";
 import { CarrierHeading } from "./CarrierHeading";
 import { CarrierRecord } from "./CarrierRecord";
 import { RatingBreakdown } from "./RatingBreakdown";
+import { ReviewList } from "./ReviewList";
+import { WaitingPage } from "./WaitingPage";
 
-export function PublicProfile({ route }: ScreenProps<"CarrierProfile">): ReactElement {
+export function PublicProfile({ navigation, route }: ScreenProps<"CarrierProfile">): ReactElement {
   const { t } = useTranslation();
-  const query = useCarrier(route.params.carrierId);
+  const { carrierId } = route.params;
+  const isMine = useMe().id === carrierId;
+  const query = useCarrier(carrierId);
+  const reviews = useReviews(carrierId, "carrier");
+  const carrier = query.data;
+  const title = t("carrier.settings.title");
+  if (!carrier) return <WaitingPage title={title} query={query} />;
+
   return (
-    <Page title={t("carrier.settings.title")} onRefresh={query.refetch}>
-      <QueryView query={query}>
-        {(carrier) => (
+    <Page
+      scroll={false}
+      title={title}
+      action={
+        !isMine && (
+          <SafetyMenu
+            subject="profile"
+            subjectId={carrierId}
+            userId={carrierId}
+            onBlocked={() => navigation.goBack()}
+          />
+        )
+      }
+    >
+      <ReviewList
+        reviews={reviews}
+        header={
           <>
             <CarrierHeading carrier={carrier} />
             <CarrierRecord carrier={carrier} />
-            <RatingBreakdown carrier={carrier} />
+            <Section title={t("carrier.section.reviews")}>
+              <RatingBreakdown carrier={carrier} />
+            </Section>
           </>
-        )}
-      </QueryView>
+        }
+      />
     </Page>
   );
 }

@@ -3,7 +3,9 @@ import type { FlowScreens, TabScreen } from "@/app/navigation/flow-screens";
 import { CarrierCoverage } from "./carrier-coverage";
 import { CarrierTab } from "./carrier-dashboard";
 import { CarrierOnboarding } from "./carrier-onboarding";
+import { CarrierReviews } from "./carrier-reviews";
 import { CarrierSettings } from "./carrier-settings";
+import { CarrierTrips } from "./carrier-trips";
 import { CarrierVerification } from "./carrier-verification";
 import { Emergencies } from "./emergencies";
 import { EmptyVehicleEditor } from "./empty-vehicle-editor";
@@ -24,6 +26,8 @@ export const carrierScreens: FlowScreens<CarrierParams> = {
   CarrierProfile: { getComponent: () => PublicProfile },
   ForYou: { getComponent: () => ForYou },
   Emergencies: { getComponent: () => Emergencies },
+  CarrierTrips: { getComponent: () => CarrierTrips },
+  CarrierReviews: { getComponent: () => CarrierReviews },
   EmptyVehicles: { getComponent: () => EmptyVehicles },
   EmptyVehicleEditor: { getComponent: () => EmptyVehicleEditor },
   EmptyVehicleLoads: { getComponent: () => EmptyVehicleLoads },

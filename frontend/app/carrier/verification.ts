@@ -1,4 +1,5 @@
 import type { CarrierProfile, Verification } from "@incotro/domain/carriers";
+import { LIMITS } from "@incotro/domain/limits";
 import type { LucideIcon } from "lucide-react-native";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Clock from "lucide-react-native/icons/clock";
@@ -33,6 +34,6 @@ export function useVerificationNotice({
     message:
       verification === "rejected"
         ? t(`carrier.check.reason.${rejectionReason ?? "not_found"}`)
-        : t(`carrier.check.message.${verification}`),
+        : t(`carrier.check.message.${verification}`, { hours: LIMITS.taxRetryHours }),
   };
 }

@@ -6,9 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { Section } from "@/components/ui/Section";
-import { showToast } from "@/components/ui/Toasts";
 import { useInviteTruck, usePassingTrucks, type PassingTruck } from "@/hooks/empty-vehicles";
-import { useErrorText } from "@/hooks/use-error-text";
+import { useFailureToast } from "@/hooks/use-failure-toast";
 import { TruckCard } from "./TruckCard";
 
 const FIRST_SHOWN = 3;
@@ -51,18 +50,17 @@ interface InvitationProps {
 
 function Invitation({ truck, requestId }: InvitationProps): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
+  const onError = useFailureToast();
   const invite = useInviteTruck(requestId);
   if (truck.invited)
     return <Pill wide tone="success" icon={Check} label={t("carrier.trucks.invited")} />;
 
-  function send(): void {
-    invite.mutate(truck.id, {
-      onError: (error) => showToast({ title: errorText(error), tone: "danger" }),
-    });
-  }
-
   return (
-    <Button label={t("carrier.trucks.invite")} compact busy={invite.isPending} onPress={send} />
+    <Button
+      label={t("carrier.trucks.invite")}
+      compact
+      busy={invite.isPending}
+      onPress={() => invite.mutate(truck.id, { onError })}
+    />
   );
 }
