@@ -23,6 +23,10 @@ const settingsSchema = z.object({
   EUR_RON_RATE: z.coerce.number("must be a number such as 5.1").positive().max(1000).default(5.1),
 
   MEDIA_DIR: z.string().default("media"),
+  S3_URL: httpUrl
+    .regex(/\/\/[^/]+:[^/]+@/, "must be https://ACCESS_KEY:SECRET_KEY@host/bucket")
+    .optional(),
+  S3_REGION: z.string().default("us-east-1"),
 
   IOS_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().optional(),

@@ -25,6 +25,8 @@ export const LIMITS = {
   photos: 8,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
+  /** A phone may go offline for days between uploading a photo and sending its request. */
+  unusedPhotoHours: 7 * 24,
 
   daysAhead: 365,
   assistanceHours: 24,

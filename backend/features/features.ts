@@ -6,8 +6,10 @@ import { chat } from "./chat/feature";
 import { emptyVehicles } from "./empty-vehicles/feature";
 import { feeds } from "./feeds/feature";
 import { health } from "./health/feature";
+import { media } from "./media/feature";
 import { notifications } from "./notifications/feature";
 import { passkeys } from "./passkeys/feature";
+import { places } from "./places/feature";
 import { safety } from "./safety/feature";
 
 /** Listeners to one event run in this order. */
@@ -16,11 +18,13 @@ export const features: Feature[] = [
   health,
   auth,
   accounts,
+  places,
   carriers,
   feeds,
   emptyVehicles,
   passkeys,
   chat,
   safety,
+  media,
   notifications,
 ];

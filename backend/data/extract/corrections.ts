@@ -36,6 +36,7 @@ export const EXTRA_PLACES: [label: string, county: CountyCode, lat: number, lng:
   ["Olimp", "RO-CT", 43.888, 28.605],
   ["Jupiter", "RO-CT", 43.858, 28.603],
   ["Venus", "RO-CT", 43.846, 28.594],
+  ["2 Mai", "RO-CT", 43.785, 28.577],
   ["Vama Veche", "RO-CT", 43.753, 28.573],
   ["Poiana Brașov", "RO-BV", 45.595, 25.553],
   ["Păltiniș", "RO-SB", 45.657, 23.933],

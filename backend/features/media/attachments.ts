@@ -8,7 +8,7 @@ export function photoUrl(settings: Settings, photoId: string): string {
   return `${settings.PUBLIC_URL}/media/${photoId}.jpg`;
 }
 
-function photoIdOf(url: string): string | undefined {
+export function photoIdOf(url: string): string | undefined {
   return idSchema.safeParse(/\/media\/([^/]+)\.jpg$/.exec(url)?.[1]).data;
 }
 
@@ -47,6 +47,14 @@ export async function attachPhotos(
   return ids;
 }
 
-export async function releasePhotos({ db }: Scope, holder: string): Promise<void> {
-  await db.deleteFrom("media_uses").where("holder", "=", holder).execute();
+/** The next sweep deletes those that nothing has attached by then. */
+export async function releasePhotos({ db, now }: Scope, holder: string): Promise<void> {
+  await db
+    .with("released", (query) =>
+      query.deleteFrom("media_uses").where("holder", "=", holder).returning("media_id"),
+    )
+    .updateTable("media")
+    .set({ sweep_at: now() })
+    .where("id", "in", (eb) => eb.selectFrom("released").select("media_id"))
+    .execute();
 }

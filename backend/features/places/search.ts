@@ -11,8 +11,8 @@ type NamedRegions = Map<RegionCode, Phrase[]>;
 
 // Added to a locality's prominence, where 1 stands for ten times the population.
 const BONUS = {
-  wholeLabel: 2,
-  wholeOtherName: 0.5,
+  wholeLabel: 1.5,
+  wholeOtherName: 0,
   startOfLabel: 0,
   startOfOtherName: -2,
   slip: -3,
@@ -27,9 +27,18 @@ function matchBonus(kind: number, isWholeName: boolean): number {
   return isWholeName ? BONUS.wholeOtherName : BONUS.startOfOtherName;
 }
 
+function isOutsideStreet({ weight }: Phrase): boolean {
+  return weight >= WEIGHTS.word;
+}
+
+/** Codes such as "CJ" or "DE" count only at the end, as "de" is also a common word. */
+function mayNameRegion(phrase: Phrase): boolean {
+  return isOutsideStreet(phrase) && (phrase.unfinished || phrase.words.join("").length > 2);
+}
+
 function findNamedRegions(phrases: Phrase[]): NamedRegions {
   const named: NamedRegions = new Map();
-  for (const phrase of phrases.filter(({ weight }) => weight >= WEIGHTS.word)) {
+  for (const phrase of phrases.filter(mayNameRegion)) {
     const found = new Set<RegionCode>();
     gazetteer.regionNames.find(
       { text: phrase.words.join(" "), unfinished: phrase.unfinished },
@@ -44,6 +53,7 @@ function findNamedRegions(phrases: Phrase[]): NamedRegions {
 
 /** The weight of a locality's name, and of the other words that name its county or country. */
 function explainedWeight(name: Phrase, regionPhrases: Phrase[] = []): number {
+  if (!isOutsideStreet(name)) return name.weight;
   let { positions, weight } = name;
   for (const phrase of regionPhrases) {
     if (phrase.positions & positions) continue;
@@ -63,8 +73,9 @@ export function searchPlaces(query: string): Place[] {
     return (id, kind, isWholeName) => {
       const explained = explainedWeight(phrase, namedRegions.get(gazetteer.regionOf(id)));
       const score = gazetteer.prominenceOf(id) + matchBonus(kind, isWholeName);
-      if (isGuess) shortlist.addGuess(id, explained, score + BONUS.slip);
-      else shortlist.add(id, explained, score);
+      if (!isGuess) shortlist.add(id, explained, score);
+      else if (isWholeName || kind === NAME_KINDS.label)
+        shortlist.addGuess(id, explained, score + BONUS.slip);
     };
   }
 
@@ -78,9 +89,10 @@ export function searchPlaces(query: string): Place[] {
       );
     }
   }
+  const regionPhrases = new Set([...namedRegions.values()].flat());
   for (const phrase of phrases.filter(({ weight }) => weight >= WEIGHTS.endOfStreet)) {
     const text = phrase.words.join(" ");
-    if (text.length < SHORTEST_WITH_SLIP) continue;
+    if (text.length < SHORTEST_WITH_SLIP || regionPhrases.has(phrase)) continue;
     // Four letters with one wrong are the start of too many names to be worth showing.
     const unfinished = phrase.unfinished && text.length > SHORTEST_WITH_SLIP;
     gazetteer.localityNames.findWithSlip({ text, unfinished }, consider(phrase, true));
