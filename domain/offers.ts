@@ -6,7 +6,7 @@ import { currencySchema, moneySchema, priceSchema } from "./money";
 import { OFFER_STAGES, OFFER_STATUSES } from "./negotiation";
 import { carrierSummarySchema, sideSchema } from "./people";
 import { windowErrors } from "./request-rules";
-import { requestOutlineSchema } from "./requests";
+import { requestOutlineSchema, type RequestOutline } from "./requests";
 import type { FieldErrors } from "./validation";
 
 export const OFFER_SORTS = ["price", "pickup", "rating"] as const;
@@ -40,12 +40,29 @@ export type AgreeInput = z.infer<typeof agreeInput>;
 
 export const acceptInput = z.object({ version });
 
-export function timingErrors(
-  { pickupDate, deliveryDate }: OfferTiming,
-  today: string,
-): FieldErrors {
-  const { dateFrom, dateTo } = windowErrors({ dateFrom: pickupDate, dateTo: deliveryDate }, today);
-  return { ...(dateFrom && { pickupDate: dateFrom }), ...(dateTo && { deliveryDate: dateTo }) };
+type OfferedOn = Pick<RequestOutline, "type" | "dateFrom">;
+
+/** A breakdown posted before midnight is still "now" after it. */
+export function earliestPickup(today: string, request: OfferedOn): string {
+  return request.type === "assistance" ? request.dateFrom : today;
+}
+
+export function timingErrors(offered: OfferTiming, today: string, request: OfferedOn): FieldErrors {
+  const { dateFrom, dateTo } = windowErrors(
+    { dateFrom: offered.pickupDate, dateTo: offered.deliveryDate },
+    earliestPickup(today, request),
+  );
+  const lacksEta = request.type === "assistance" && offered.etaMinutes === undefined;
+  return {
+    ...(dateFrom && { pickupDate: dateFrom }),
+    ...(dateTo && { deliveryDate: dateTo }),
+    ...(lacksEta && { etaMinutes: "required" }),
+  };
+}
+
+/** Someone at the roadside wants the earliest first. */
+export function defaultOfferSort(type: RequestOutline["type"]): OfferSort {
+  return type === "assistance" ? "pickup" : "price";
 }
 
 const historyEntrySchema = z.object({

@@ -8,16 +8,23 @@ import { feeds } from "./feeds/feature";
 import { health } from "./health/feature";
 import { media } from "./media/feature";
 import { notifications } from "./notifications/feature";
+import { offers } from "./offers/feature";
 import { passkeys } from "./passkeys/feature";
 import { places } from "./places/feature";
+import { requests } from "./requests/feature";
+import { reviews } from "./reviews/feature";
 import { safety } from "./safety/feature";
+import { trips } from "./trips/feature";
 
-/** Listeners to one event run in this order. */
-// prettier-ignore
+/** Listeners to one event run in this order: trips end before their offers and requests do. */
 export const features: Feature[] = [
   health,
   auth,
   accounts,
+  trips,
+  offers,
+  requests,
+  reviews,
   places,
   carriers,
   feeds,
