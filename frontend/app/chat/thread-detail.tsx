@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import type { ScreenProps } from "@/app/navigation/routes";
+import { Page } from "@/components/ui/Page";
+import { QueryView } from "@/components/ui/QueryView";
+import { useThread } from "@/hooks/threads";
+import { Conversation } from "./Conversation";
+
+export function ThreadDetail({ route }: ScreenProps<"Thread">): ReactElement {
+  const thread = useThread(route.params.threadId);
+  if (thread.data) return <Conversation key={thread.data.id} thread={thread.data} />;
+  return (
+    <Page>
+      <QueryView query={thread}>{() => null}</QueryView>
+    </Page>
+  );
+}
