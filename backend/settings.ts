@@ -29,6 +29,7 @@ const settingsSchema = z.object({
   S3_REGION: z.string().default("us-east-1"),
 
   IOS_APP_ID: z.string().optional(),
+  APP_STORE_URL: httpUrl.optional(),
   ANDROID_PACKAGE: z.string().optional(),
   ANDROID_CERT_SHA256: commaList,
   PASSKEY_ORIGINS: commaList,

@@ -9,6 +9,7 @@ import { health } from "./health/feature";
 import { media } from "./media/feature";
 import { notifications } from "./notifications/feature";
 import { offers } from "./offers/feature";
+import { pages } from "./pages/feature";
 import { passkeys } from "./passkeys/feature";
 import { places } from "./places/feature";
 import { requests } from "./requests/feature";
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   requests,
   reviews,
   places,
+  pages,
   carriers,
   feeds,
   emptyVehicles,
