@@ -49,7 +49,7 @@ export async function openRuntime({
   const db = databaseOn(pool);
   await migrateInTurn(pool, db, log);
 
-  const sockets = openSocketHub(settings, log);
+  const sockets = await openSocketHub(settings, log);
   const scope = { settings, db, log, now };
   const live = liveOn(sockets.io);
   return {

@@ -18,6 +18,12 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   TRUST_PROXY: commaList,
+  DATABASE_QUEUE_SIZE: z.coerce.number().int().positive().default(1000),
+  EVENT_LOOP_DELAY_MS: z.coerce.number().min(0).default(1000),
+  WRITES_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  JOB_RESCUE_SECONDS: z.coerce.number().positive().default(60),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
 
   ANAF_URL: httpUrl.default("https://webservicesp.anaf.ro/api/PlatitorTvaRest/v9/tva"),
   EUR_RON_RATE: z.coerce.number("must be a number such as 5.1").positive().max(1000).default(5.1),

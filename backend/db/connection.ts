@@ -15,12 +15,27 @@ export function openPool(url: string, size: number, log: Logger): pg.Pool {
     connectionString: url,
     max: size,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // A host that vanishes in mid-transaction would otherwise keep its rows locked for hours.
+    idle_in_transaction_session_timeout: 60_000,
     types,
   });
   // Without these listeners a dropped connection, idle or in use, would end the process.
   const onError = (error: Error): void => log.warn({ err: error }, "database connection lost");
   pool.on("error", onError).on("connect", (client) => client.on("error", onError));
   return pool;
+}
+
+/** Whether the database is away or busy, so that the same call may well succeed later. */
+export function isOutage(error: unknown): boolean {
+  // The classes "connection exception", "insufficient resources" and "operator intervention".
+  if (error instanceof pg.DatabaseError) return /^(08|53|57)/.test(error.code ?? "");
+  const { code = "", message = "" } = error as Partial<NodeJS.ErrnoException>;
+  // pg gives its own connection errors no code.
+  return (
+    /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/.test(code) ||
+    /^Connection terminated|when trying to connect$|is not queryable$/.test(message)
+  );
 }
 
 export function databaseOn(pool: pg.Pool): Database {

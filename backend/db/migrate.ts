@@ -9,6 +9,7 @@ import { chat } from "./migrations/005-chat";
 import { notices } from "./migrations/006-notices";
 import { passkeysAndSafety } from "./migrations/007-passkeys-and-safety";
 import { feeds } from "./migrations/008-feeds";
+import { jobHeartbeats } from "./migrations/009-job-heartbeats";
 
 /** Once released, a migration is never edited: add the next one. */
 const MIGRATIONS = {
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   "006-notices": notices,
   "007-passkeys-and-safety": passkeysAndSafety,
   "008-feeds": feeds,
+  "009-job-heartbeats": jobHeartbeats,
 };
 
 function migrationOf(statements: string): Migration {

@@ -1,6 +1,7 @@
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
+import underPressure from "@fastify/under-pressure";
 import { LIMITS } from "@incotro/domain/limits";
 import Fastify, {
   LogController,
@@ -12,11 +13,15 @@ import Fastify, {
 import type { Context } from "../context";
 import type { Feature } from "../feature";
 import { notFound } from "../refusals";
+import type { Throttle } from "../throttle";
 import { toRefusal } from "./errors";
 import { serveOpenApi } from "./openapi";
-import { serveRoutes } from "./routes";
+import { routeOf, serveRoutes } from "./routes";
 
 const MOST_BODY_BYTES = 64 * 1024;
+/** Time enough to upload a photo on one bar of signal. */
+const RECEIVE_WITHIN_MS = 180_000;
+const RETRY_AFTER_SECONDS = 5;
 const PREFLIGHT_SECONDS = 7200;
 
 /** Many clients say that they send JSON on a POST with no body. */
@@ -30,18 +35,33 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-/** Logs the route's pattern, since its address can hold a search or a position. */
 function logAnswers(app: FastifyInstance, { log }: Context): void {
   app.addHook("onResponse", (request, reply, done) => {
-    const route = `${request.method} ${request.routeOptions.url ?? "(unknown)"}`;
-    log.info({ route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+    log.info({
+      route: routeOf(request),
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
     done();
   });
 }
 
-export async function buildHttp(ctx: Context, features: Feature[]): Promise<FastifyInstance> {
+/** A connection that was busy when closing began would otherwise be kept alive, and hold it up. */
+function hangUpWhileClosing(app: FastifyInstance): void {
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!app.server.listening) void reply.header("connection", "close");
+    done();
+  });
+}
+
+export async function buildHttp(
+  ctx: Context,
+  features: Feature[],
+  throttle: Throttle,
+): Promise<FastifyInstance> {
   function refuse(error: unknown, reply: FastifyReply): void {
     const refusal = toRefusal(error, ctx.log);
+    if (refusal.code === "unavailable") void reply.header("retry-after", RETRY_AFTER_SECONDS);
     void reply.code(refusal.status).send(refusal.toBody());
   }
 
@@ -50,6 +70,8 @@ export async function buildHttp(ctx: Context, features: Feature[]): Promise<Fast
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MOST_BODY_BYTES,
+    requestTimeout: RECEIVE_WITHIN_MS,
+    return503OnClosing: false,
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
     frameworkErrors: (error, _request, reply) => refuse(error, reply),
   });
@@ -57,15 +79,18 @@ export async function buildHttp(ctx: Context, features: Feature[]): Promise<Fast
   app.setNotFoundHandler((_request, reply) => refuse(notFound(), reply));
   acceptEmptyJson(app);
   logAnswers(app, ctx);
+  hangUpWhileClosing(app);
 
   await app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
   // Any origin may call: there are no cookies, so a page can act only with a token that it holds.
   await app.register(cors, { methods: "GET,POST,PUT,PATCH,DELETE", maxAge: PREFLIGHT_SECONDS });
+  await app.register(underPressure, { maxEventLoopDelay: ctx.settings.EVENT_LOOP_DELAY_MS });
+  app.addHook("onRequest", async () => throttle.refuseIfOverloaded());
   await app.register(multipart, { limits: { files: 1, fields: 5, fileSize: LIMITS.photoBytes } });
   await serveOpenApi(app, ctx.settings);
 
   for (const feature of features) {
-    serveRoutes(app, ctx, feature.routes ?? {});
+    serveRoutes(app, ctx, feature.routes ?? {}, throttle);
     feature.pages?.(app, ctx);
   }
   return app;

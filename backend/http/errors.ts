@@ -1,6 +1,8 @@
 import { Refusal, type ErrorCode } from "@incotro/domain/errors";
 import type { Logger } from "pino";
 
+import { isOutage } from "../db/connection";
+
 /** Fastify and its plugins refuse with a bare status. */
 const CODE_OF_STATUS: Record<number, ErrorCode> = {
   404: "not_found",
@@ -19,5 +21,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
   if (code) return new Refusal(code);
   if (statusCode < 500) return new Refusal("invalid", { body: "invalid" });
   log.error({ err: error }, "unexpected fault");
-  return new Refusal("internal");
+  return new Refusal(isOutage(error) ? "unavailable" : "internal");
 }

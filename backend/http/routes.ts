@@ -4,12 +4,20 @@ import { threadIdSchema } from "@incotro/domain/chat";
 import { ERRORS, Refusal } from "@incotro/domain/errors";
 import { idSchema } from "@incotro/domain/fields";
 import { check } from "@incotro/domain/validation";
-import type { FastifyInstance, FastifySchema, FastifySchemaCompiler } from "fastify";
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  FastifySchema,
+  FastifySchemaCompiler,
+} from "fastify";
 import { z } from "zod";
 
 import type { Context, Viewer } from "../context";
 import type { Routes } from "../feature";
 import { admit } from "../features/auth/sessions";
+import type { Throttle } from "../throttle";
+
+const WRITES_PER_UPLOAD = 5;
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -52,8 +60,18 @@ function schemaOf(path: string, endpoint: Endpoint, isPublic: boolean): FastifyS
   };
 }
 
+/** The route's pattern, for logs and metrics: its address can hold a search or a position. */
+export function routeOf(request: FastifyRequest): string {
+  return `${request.method} ${request.routeOptions.url ?? "(unknown)"}`;
+}
+
 /** Serves a feature's routes with the access and schemas that the endpoint table gives them. */
-export function serveRoutes(app: FastifyInstance, ctx: Context, routes: Routes): void {
+export function serveRoutes(
+  app: FastifyInstance,
+  ctx: Context,
+  routes: Routes,
+  throttle: Throttle,
+): void {
   for (const name of Object.keys(routes) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
     const handle = routes[name] as (ctx: Context, call: object) => unknown;
@@ -68,11 +86,12 @@ export function serveRoutes(app: FastifyInstance, ctx: Context, routes: Routes):
       // Views already decide each field that leaves; the tests hold answers to their schemas.
       serializerCompiler: () => (answer) => JSON.stringify(answer),
       async onRequest(http) {
-        if (access === "public") return;
-        http.viewer = await admit(
-          ctx,
-          /^Bearer (.+)/i.exec(http.headers.authorization ?? "")?.[1],
-          access,
+        const token = /^Bearer (.+)/i.exec(http.headers.authorization ?? "")?.[1];
+        if (access !== "public") http.viewer = await admit(ctx, token, access);
+        if (method === "GET") return;
+        await throttle.countWrites(
+          http.viewer?.id ?? http.ip,
+          endpoint.multipart && WRITES_PER_UPLOAD,
         );
       },
       async handler(http, reply) {

@@ -12,6 +12,7 @@ import type { Logger } from "pino";
 import type { Context } from "../context";
 import type { Feature } from "../feature";
 import type { Job } from "./job";
+import { rescueAbandonedJobs } from "./rescue";
 
 const CONCURRENCY = 4;
 
@@ -25,13 +26,21 @@ export function migrateJobQueue(pgPool: pg.Pool, log: Logger): Promise<void> {
   return runMigrations({ pgPool, logger: workerLogger(log) });
 }
 
-export function startJobs(pgPool: pg.Pool, ctx: Context, features: Feature[]): Promise<Runner> {
+/** Stopping waits for the jobs that are running. */
+export async function startJobs(
+  pgPool: pg.Pool,
+  ctx: Context,
+  features: Feature[],
+): Promise<Pick<Runner, "stop">> {
+  const running = new Set<string>();
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const taskOf =
     (job: Job<never>): Task =>
-    (payload) =>
-      job.run(ctx, payload as never);
-  return run({
+    (payload, { job: { id } }) => {
+      running.add(id);
+      return job.run(ctx, payload as never).finally(() => running.delete(id));
+    };
+  const runner = await run({
     pgPool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
@@ -45,4 +54,6 @@ export function startJobs(pgPool: pg.Pool, ctx: Context, features: Feature[]): P
       ),
     ),
   });
+  const stopRescuing = rescueAbandonedJobs(ctx, running);
+  return { stop: () => runner.stop().finally(stopRescuing) };
 }

@@ -1,10 +1,9 @@
 import type { ServerEvents } from "@incotro/domain/socket-events";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Logger } from "pino";
 import { Server, type DefaultEventsMap } from "socket.io";
 
-import { openPool } from "../db/connection";
 import type { Settings } from "../settings";
+import { Relay } from "./relay";
 
 const MOST_PAYLOAD_BYTES = 64 * 1024;
 
@@ -24,20 +23,22 @@ export interface SocketHub {
 }
 
 /** A Socket.IO server whose events reach every process on the database. */
-export function openSocketHub(settings: Settings, log: Logger): SocketHub {
-  // One connection listens and one sends: with more, events would overtake each other.
-  const pool = openPool(settings.DATABASE_URL, 2, log);
+export async function openSocketHub(settings: Settings, log: Logger): Promise<SocketHub> {
+  const relay = new Relay(settings.DATABASE_URL, log);
   const io: SocketServer = new Server({
     serveClient: false,
     cors: { origin: "*" },
     maxHttpBufferSize: MOST_PAYLOAD_BYTES,
-    adapter: createAdapter(pool, { errorHandler: (err) => log.warn({ err }, "socket adapter") }),
+    adapter: relay.adapter,
   });
+  await relay.ready;
+  // Events are lost while the relay is down. Apps catch up when they reconnect, so make them.
+  relay.on("listening", () => io.sockets.sockets.forEach((socket) => socket.conn.close()));
   return {
     io,
     async close() {
       await io.sockets.adapter.close();
-      await pool.end();
+      await relay.close();
     },
   };
 }

@@ -4,6 +4,7 @@ import type { Context } from "../context";
 import type { Feature, SocketHandler } from "../feature";
 import { admit } from "../features/auth/sessions";
 import { toRefusal } from "../http/errors";
+import type { Throttle } from "../throttle";
 import type { SocketServer } from "./hub";
 
 export function serveSockets(
@@ -11,6 +12,7 @@ export function serveSockets(
   app: FastifyInstance,
   ctx: Context,
   features: Feature[],
+  throttle: Throttle,
 ): void {
   const handlers = features.flatMap((feature) => Object.entries(feature.socket ?? {}));
 
@@ -21,7 +23,10 @@ export function serveSockets(
     payload: unknown,
   ): Promise<unknown> {
     try {
-      return await handler.handle(ctx, await admit(ctx, token, handler.access), payload);
+      throttle.refuseIfOverloaded();
+      const viewer = await admit(ctx, token, handler.access);
+      await throttle.countWrites(viewer.id);
+      return await handler.handle(ctx, viewer, payload);
     } catch (error) {
       return toRefusal(error, ctx.log).toBody();
     }

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { setTimeout } from "node:timers/promises";
 
 import { sql } from "kysely";
 
@@ -12,6 +11,7 @@ import { startServer } from "../server";
 import { readSettings } from "../settings";
 import { castFor } from "./cast";
 import { createDatabase } from "./database";
+import { jobsSettled } from "./jobs-settled";
 
 export const TEST_ENV = {
   PUBLIC_URL: "http://localhost",
@@ -21,6 +21,9 @@ export const TEST_ENV = {
   PORT: "0",
   LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
   EUR_RON_RATE: "5",
+  // Tests work faster than any person, and share the server's event loop.
+  WRITES_PER_MINUTE: "1000000",
+  EVENT_LOOP_DELAY_MS: "0",
 };
 
 /** The real server on a database of its own, with a mailbox, a tax registry and a clock that tests hold. */
@@ -69,12 +72,7 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
 
   const query = async (statement) => (await statement.execute(running.ctx.db)).rows;
 
-  /** Waits until no job is running or due. */
-  async function settle() {
-    const busy = sql`select 1 from graphile_worker.jobs
-      where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
-    while ((await query(busy)).length > 0) await setTimeout(20);
-  }
+  const settle = () => jobsSettled(running.ctx.db);
 
   /** Moves the clock on and, unless told not to, runs the jobs that would have run meanwhile. */
   async function travel({ minutes = 0, hours = 0, days = 0, runJobs = true }) {
