@@ -1,0 +1,62 @@
+import type { Offer } from "@incotro/domain/offers";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { OfferStanding } from "@/components/OfferStanding";
+import { VerifiedBadge } from "@/components/VerifiedBadge";
+import { Avatar } from "@/components/ui/Avatar";
+import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Column";
+import { Pill } from "@/components/ui/Pill";
+import { Rating } from "@/components/ui/Rating";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { space } from "@/constants/theme";
+import { useOfferWords } from "@/hooks/use-offer-words";
+import { themedStyles } from "@/hooks/use-theme";
+
+interface OfferRowProps {
+  offer: Offer;
+  onPress: () => void;
+}
+
+export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const words = useOfferWords(offer);
+  const { carrier } = offer;
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row>
+        <Avatar name={words.carrier} size={44} />
+        <Column grow gap={2}>
+          <Text variant="strong" numberOfLines={2}>
+            {words.carrier}
+          </Text>
+          <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
+        </Column>
+      </Row>
+      <Column gap={2}>
+        <Row wrap gap={space.sm} style={styles.amounts}>
+          <Text variant="title">{words.price}</Text>
+          <Text variant="small">{words.converted}</Text>
+        </Row>
+        <Text variant="small">{words.timing}</Text>
+      </Column>
+      <Row wrap gap={6} style={styles.marks}>
+        {offer.bestBy.map((sort) => (
+          <Pill key={sort} tone="brand" label={t(`offers.best.${sort}`)} />
+        ))}
+        {carrier.verified && <VerifiedBadge />}
+        {(offer.status !== "pending" || offer.stage !== "customer_turn") && (
+          <OfferStanding offer={offer} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: space.md, padding: space.lg },
+  amounts: { alignItems: "baseline" },
+  marks: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.inset },
+}));
