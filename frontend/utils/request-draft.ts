@@ -78,7 +78,7 @@ const BLANK: Omit<RequestDraft, "id"> = {
 };
 
 export function newDraft(start: Partial<RequestDraft> = {}): RequestDraft {
-  return { ...BLANK, id: uuid.v4(), ...start };
+  return { ...BLANK, ...start, id: uuid.v4() };
 }
 
 /** A type alone is nothing to come back to. */
@@ -105,7 +105,8 @@ export function draftOf(
     written[name] =
       typeof written[name] === "number" ? toTyped(written[name]) : BLANK.details[name];
   }
-  return newDraft({
+  return {
+    ...BLANK,
     id: request.id,
     type: request.type,
     details: { ...BLANK.details, ...written },
@@ -115,7 +116,7 @@ export function draftOf(
     ...("emptyVehicleId" in request && { emptyVehicleId: request.emptyVehicleId }),
     photos,
     description: request.description ?? "",
-  });
+  };
 }
 
 export function readDetails(details: DraftDetails): Record<string, unknown> {
@@ -141,6 +142,7 @@ export function readDraft(
     ...draft,
     details: readDetails(draft.details),
     dropoff: isJourney ? draft.dropoff : undefined,
+    photos: [], // They get their addresses on the way out.
   });
   const dates =
     isJourney && dateFrom && dateTo ? windowErrors({ dateFrom, dateTo }, today, storedStart) : {};

@@ -12,7 +12,8 @@ const { countries, counties, towns } = mapData as unknown as {
 };
 
 const LETTER_WIDTH = 6.5;
-const ROOM_AROUND_LABEL = 16;
+const LINE_HEIGHT = 14;
+const ROOM_AROUND_LABEL = 12;
 /** Any closer, and there is nothing in the bundled data to see. */
 const CLOSEST_USEFUL_ZOOM = 10;
 
@@ -40,14 +41,16 @@ function mark(at: L.LatLngExpression, className: string, label = ""): L.Marker {
 /** The largest towns in view whose names have room. */
 function townMarks(map: L.Map): L.Marker[] {
   const inView = map.getBounds();
+  const size = map.getSize();
   const taken: L.Bounds[] = [];
   return towns.flatMap(([label, lat, lng]) => {
     if (!inView.contains([lat, lng])) return [];
     const dot = map.latLngToContainerPoint([lat, lng]);
-    const nameEnd = dot.add([label.length * LETTER_WIDTH, 0]);
+    const nameEnd = dot.add([(label.length + 2) * LETTER_WIDTH, 0]);
+    const isCutOff = nameEnd.x > size.x || dot.y < LINE_HEIGHT || dot.y > size.y - LINE_HEIGHT;
     const margin = L.point(ROOM_AROUND_LABEL, ROOM_AROUND_LABEL);
     const room = L.bounds(dot.subtract(margin), nameEnd.add(margin));
-    if (taken.some((other) => other.intersects(room))) return [];
+    if (isCutOff || taken.some((other) => other.intersects(room))) return [];
     taken.push(room);
     return mark([lat, lng], "town", label);
   });

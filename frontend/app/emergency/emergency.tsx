@@ -26,8 +26,8 @@ export function Emergency({ navigation }: ScreenProps<"Emergency">): ReactElemen
   // Asking again before the first call has gone out replaces it, so that only one truck comes.
   const unsent = useOutbox("request").find(({ body }) => body.type === "assistance");
   const form = useDraftForm(() => {
-    const earlier = unsent ? draftOf(unsent.body, unsent.photos) : recentEmergencyDraft();
-    return newDraft({ ...earlier, type: "assistance", pickup: null });
+    const start = unsent ? draftOf(unsent.body, unsent.photos) : newDraft(recentEmergencyDraft());
+    return { ...start, type: "assistance", pickup: null };
   });
   const { draft, checked } = form;
   const position = useCurrentPosition((pickup) => form.change({ pickup }));
@@ -40,7 +40,7 @@ export function Emergency({ navigation }: ScreenProps<"Emergency">): ReactElemen
     publishDraft("emergency", draft, checked.value);
     if (isSignedIn) return navigation.replace("RequestDetail", opened);
     openWhenSignedIn("RequestDetail", opened);
-    navigation.popTo("Welcome");
+    navigation.navigate("EnterEmail");
   }
 
   function send(): void {

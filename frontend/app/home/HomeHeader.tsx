@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { NotificationBell } from "@/app/account/NotificationBell";
 import { Column } from "@/components/ui/Column";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -37,6 +38,7 @@ export function HomeHeader(): ReactElement {
           {t("emergency.title")}
         </Text>
       </Touchable>
+      <NotificationBell />
     </Row>
   );
 }

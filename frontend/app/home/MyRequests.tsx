@@ -1,8 +1,4 @@
-import {
-  REQUEST_STATUSES,
-  type RequestStatus,
-  type TransportRequest,
-} from "@incotro/domain/requests";
+import type { RequestStatus, TransportRequest } from "@incotro/domain/requests";
 import { useNavigation } from "@react-navigation/native";
 import PackageOpen from "lucide-react-native/icons/package-open";
 import { useState, type ReactElement } from "react";
@@ -19,6 +15,18 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import type { PagedQuery } from "@/hooks/paged-list";
+
+const GROUPS = ["open", "booked", "delivered", "closed"] as const;
+type Group = (typeof GROUPS)[number];
+
+const groupOf: Record<RequestStatus, Group> = {
+  open: "open",
+  accepted: "booked",
+  in_progress: "booked",
+  delivered: "delivered",
+  cancelled: "closed",
+  expired: "closed",
+};
 
 interface StandingProps {
   request: TransportRequest;
@@ -39,12 +47,12 @@ interface MyRequestsProps {
 export function MyRequests({ query }: MyRequestsProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const [wanted, setWanted] = useState<RequestStatus | null>(null);
+  const [wanted, setWanted] = useState<Group | null>(null);
 
-  const groups = REQUEST_STATUSES.map((status) => ({
-    value: status,
-    label: t(`terms.requestStatus.${status}`),
-    requests: query.items.filter((request) => request.status === status),
+  const groups = GROUPS.map((group) => ({
+    value: group,
+    label: t(`home.group.${group}`),
+    requests: query.items.filter(({ status }) => groupOf[status] === group),
   })).filter(({ requests }) => requests.length > 0);
   const only = groups.find(({ value }) => value === wanted);
 

@@ -12,7 +12,6 @@ import { tripScreens } from "@/app/trips/screens";
 import { truckScreens } from "@/app/trucks/screens";
 import type { SessionStage } from "@/store/session";
 import type { FlowScreens } from "./flow-screens";
-import { RequestLink } from "./request-link";
 import type { RootParams } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -24,7 +23,6 @@ const screensByStage: Record<SessionStage, FlowScreens<RootParams>> = {
   setup: setupScreens,
   ready: {
     Tabs: { getComponent: () => Tabs },
-    RequestLink: { getComponent: () => RequestLink, options: { animation: "none" } },
     ...accountScreens,
     ...carrierScreens,
     ...chatScreens,

@@ -15,8 +15,6 @@ export type TabParams = Record<"Home" | "Carrier" | "Messages" | "Account", unde
 
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** Opens the customer's or the carrier's view of a request, whichever fits the user. */
-  RequestLink: { requestId: string };
 } & AccountParams &
   CarrierParams &
   ChatParams &

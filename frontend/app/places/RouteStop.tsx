@@ -2,14 +2,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet } from "react-native";
 import { Column } from "@/components/ui/Column";
-import { Picker } from "@/components/ui/Picker";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { space, TOUCH_TARGET } from "@/constants/theme";
 import { usePlaceName } from "@/hooks/places";
 import { useFieldErrorText } from "@/hooks/use-error-text";
-import { useRegionOptions } from "@/hooks/use-region-options";
 import type { PickedPlace } from "@/utils/picked-place";
+import { CountyCorrection } from "./CountyCorrection";
 import { PinPlacer } from "./PinPlacer";
 import { PlaceSearch } from "./PlaceSearch";
 
@@ -29,7 +28,6 @@ export function RouteStop({
   onChange,
 }: RouteStopProps): ReactElement {
   const { t } = useTranslation();
-  const { counties } = useRegionOptions();
   const fieldText = useFieldErrorText();
   const [chooser, setChooser] = useState<"search" | "map" | null>(null);
   const { name, county, outsideEurope } = usePlaceName(place);
@@ -42,7 +40,7 @@ export function RouteStop({
   }
 
   return (
-    <Column grow gap={space.sm}>
+    <Column grow gap={0}>
       <Touchable onPress={() => setChooser("search")} style={styles.stop}>
         <Text variant="overline">{label}</Text>
         <Text variant={name ? "section" : "body"} color={name ? "heading" : "textMuted"}>
@@ -54,12 +52,9 @@ export function RouteStop({
           </Text>
         ) : null}
       </Touchable>
-      {/* Near a county line, the county worked out from a pin is often the wrong one. */}
       {place && !place.label && county && (
-        <Picker
-          label={t("post.place.county")}
-          options={counties}
-          value={county}
+        <CountyCorrection
+          county={county}
           onChange={(corrected) => onChange({ ...place, county: corrected })}
         />
       )}

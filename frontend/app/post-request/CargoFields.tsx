@@ -64,6 +64,7 @@ function MoveFields({ form: { draft, changeDetails } }: CargoFieldsProps): React
           <Stepper
             label={t(`post.cargo.${end}Floor`)}
             value={details[`${end}Floor`]}
+            hint={details[`${end}Floor`] === 0 ? t("common.cargo.groundFloor") : undefined}
             min={LIMITS.lowestFloor}
             max={LIMITS.highestFloor}
             onChange={(floor) => changeDetails({ [`${end}Floor`]: floor })}

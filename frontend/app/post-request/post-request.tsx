@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Column";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { useDiscardDraft } from "@/hooks/drafts";
@@ -14,8 +15,8 @@ import type { PostRequestParams } from "./params";
 import { Wizard } from "./Wizard";
 
 function draftFor({ type, prefill, copyOf }: PostRequestParams["PostRequest"] = {}): RequestDraft {
+  if (copyOf) return newDraft({ ...draftOf(copyOf, []), dateFrom: null, dateTo: null });
   const blank = newDraft({ type: type ?? null });
-  if (copyOf) return { ...draftOf(copyOf, []), id: blank.id, dateFrom: null, dateTo: null };
   if (!prefill) return blank;
   const { date, ...truck } = prefill;
   return { ...blank, ...truck, dateFrom: date, dateTo: date };
@@ -47,10 +48,16 @@ export function PostRequest({ route: { params } }: ScreenProps<"PostRequest">): 
         </>
       }
     >
-      <EmptyState icon={FilePen} title={t("post.draft.exists")} message={t("post.draft.onlyOne")} />
-      <Card>
-        <DraftHeading draft={stored} />
-      </Card>
+      <Column>
+        <EmptyState
+          icon={FilePen}
+          title={t("post.draft.exists")}
+          message={t("post.draft.onlyOne")}
+        />
+        <Card>
+          <DraftHeading draft={stored} />
+        </Card>
+      </Column>
     </Page>
   );
 }

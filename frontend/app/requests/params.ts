@@ -1,3 +1,4 @@
 export type RequestParams = {
   RequestDetail: { requestId: string };
+  RequestLink: { requestId: string };
 };

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from "react";
-import { RequestUnavailable } from "@/app/requests/RequestUnavailable";
+import type { ScreenProps } from "@/app/navigation/routes";
 import { useMe } from "@/hooks/me";
 import { useRequest } from "@/hooks/requests";
-import type { ScreenProps } from "./routes";
+import { RequestUnavailable } from "./RequestUnavailable";
 
 /** A link doesn't say whose request it is, so this screen finds out and gives way to the right one. */
 export function RequestLink({ route, navigation }: ScreenProps<"RequestLink">): ReactElement {
