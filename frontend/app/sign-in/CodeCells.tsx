@@ -32,6 +32,7 @@ export function CodeCells({ value, onChange, ...frame }: CodeCellsProps): ReactE
         autoComplete="one-time-code"
         autoFocus
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -52,6 +53,8 @@ export function CodeCells({ value, onChange, ...frame }: CodeCellsProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  // The real input lies over the cells, which draw its digits.
+  input: { color: "transparent" },
   cells: { gap: space.sm },
   cell: { flex: 1, minHeight: 64, justifyContent: "center", paddingHorizontal: 0 },
 });

@@ -64,7 +64,7 @@ export function FirstProfile(): ReactElement {
       </FormProvider>
       <Column gap={0}>
         <Text variant="small">{t("signIn.profile.consent")}</Text>
-        <Row wrap gap={0} style={styles.links}>
+        <Row wrap gap={space.gutter} rowGap={0}>
           {(["terms", "privacy"] as const).map((page) => (
             <Touchable
               key={page}
@@ -84,7 +84,6 @@ export function FirstProfile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: space.gutter },
   link: { minHeight: TOUCH_TARGET, justifyContent: "center" },
   underlined: { textDecorationLine: "underline" },
 });

@@ -43,7 +43,7 @@ export function ListRow({
     <Row style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Column grow gap={0}>
-        <Row spread wrap style={styles.line}>
+        <Row spread wrap rowGap={0}>
           <Text
             variant="strong"
             color={tone === "danger" ? "dangerText" : "text"}
@@ -72,6 +72,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: space.md },
-  line: { rowGap: 0 },
   text: { flexShrink: 1 },
 });

@@ -4,6 +4,8 @@ import { space } from "@/constants/theme";
 
 interface RowProps extends ViewProps {
   gap?: number;
+  /** Between wrapped lines, where it differs from `gap`. */
+  rowGap?: number;
   grow?: boolean;
   spread?: boolean;
   wrap?: boolean;
@@ -11,6 +13,7 @@ interface RowProps extends ViewProps {
 
 export function Row({
   gap = space.md,
+  rowGap = gap,
   grow,
   spread,
   wrap,
@@ -21,7 +24,7 @@ export function Row({
     <View
       style={[
         styles.row,
-        { gap },
+        { columnGap: gap, rowGap },
         grow && styles.grow,
         spread && styles.spread,
         wrap && styles.wrap,
