@@ -56,7 +56,7 @@ export const COUNTIES: Record<CountyCode, County> = {
   "RO-HD": { name: "Hunedoara", centre: { lat: 45.77, lng: 22.92 } },
   "RO-IL": { name: "Ialomița", centre: { lat: 44.63, lng: 27.24 } },
   "RO-IS": { name: "Iași", centre: { lat: 47.21, lng: 27.33 } },
-  "RO-IF": { name: "Ilfov", centre: { lat: 44.52, lng: 26.14 } },
+  "RO-IF": { name: "Ilfov", centre: { lat: 44.55, lng: 26.16 } },
   "RO-MM": { name: "Maramureș", centre: { lat: 47.68, lng: 23.98 } },
   "RO-MH": { name: "Mehedinți", centre: { lat: 44.6, lng: 22.84 } },
   "RO-MS": { name: "Mureș", centre: { lat: 46.6, lng: 24.66 } },

@@ -50,11 +50,11 @@ function readRow(line: string, where: string): GeoNamesRow {
 
 /** The inhabited places in one of GeoNames' dump files. */
 export function readGeoNames(path: string): GeoNamesRow[] {
-  return (
-    readFileSync(path, "utf8")
-      .split("\n")
-      .flatMap((line, index) => (line.trim() ? readRow(line, `${path}, line ${index + 1}`) : []))
-      // H, Q, W and CH mark places where nobody lives any more.
-      .filter(({ feature }) => /^PPL(?!H|Q|W|CH)/.test(feature))
-  );
+  const places = readFileSync(path, "utf8")
+    .split(/\r\n|\r|\n/)
+    .flatMap((line, index) => (line.trim() ? readRow(line, `${path}, line ${index + 1}`) : []))
+    // H, Q, W and CH mark places where nobody lives any more.
+    .filter(({ feature }) => /^PPL(?!H|Q|W|CH)/.test(feature));
+  if (places.length === 0) throw new Error(`${path} lists no inhabited place.`);
+  return places;
 }

@@ -27,6 +27,11 @@ function matchBonus(kind: number, isWholeName: boolean): number {
   return isWholeName ? BONUS.wholeOtherName : BONUS.startOfOtherName;
 }
 
+/** A slip in half of a foreign name, or on top of an abbreviation, would match almost anything. */
+function isWorthGuessing(kind: number, isWholeName: boolean): boolean {
+  return kind === NAME_KINDS.label || (isWholeName && kind !== NAME_KINDS.initials);
+}
+
 function isOutsideStreet({ weight }: Phrase): boolean {
   return weight >= WEIGHTS.word;
 }
@@ -67,15 +72,25 @@ function explainedWeight(name: Phrase, regionPhrases: Phrase[] = []): number {
 export function searchPlaces(query: string): Place[] {
   const phrases = phrasesOf(query);
   const namedRegions = findNamedRegions(phrases);
+  const wholeWeight = phrases.reduce(
+    (sum, { words, weight }) => (words.length === 1 ? sum + weight : sum),
+    0,
+  );
   const shortlist = new Shortlist();
 
   function consider(phrase: Phrase, isGuess: boolean): OnMatch {
     return (id, kind, isWholeName) => {
       const explained = explainedWeight(phrase, namedRegions.get(gazetteer.regionOf(id)));
       const score = gazetteer.prominenceOf(id) + matchBonus(kind, isWholeName);
-      if (!isGuess) shortlist.add(id, explained, score);
-      else if (isWholeName || kind === NAME_KINDS.label)
-        shortlist.addGuess(id, explained, score + BONUS.slip);
+      if (!isGuess) return shortlist.add(id, explained, score);
+      if (!isWorthGuessing(kind, isWholeName)) return;
+      // A guess that still leaves words over must not outweigh a word spelled right.
+      const leavesWordsOver = wholeWeight - explained >= WEIGHTS.word;
+      shortlist.addGuess(
+        id,
+        leavesWordsOver ? Math.min(explained, WEIGHTS.word) : explained,
+        score + BONUS.slip,
+      );
     };
   }
 
