@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { localeTag } from "./locale-tags";
 import { isTranslated, readWords } from "./read-words";
 
+const COUNT = /\{\{count\b/;
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 function flatten(tree, prefix = "") {
@@ -45,7 +46,7 @@ describe.each(LANGUAGES.filter(isTranslated))("%s", (language) => {
     const differing = [...words].filter(([key, text]) => {
       const source = english.get(key.replace(PLURAL_SUFFIX, "_other")) ?? text;
       const spelledOut = oneMeansOne && key.endsWith("_one");
-      const required = (name) => !(spelledOut && name.startsWith("{{count"));
+      const required = (name) => !(spelledOut && COUNT.test(name));
       return (
         String(placeholdersOf(text).filter(required)) !==
         String(placeholdersOf(source).filter(required))
@@ -56,7 +57,7 @@ describe.each(LANGUAGES.filter(isTranslated))("%s", (language) => {
 });
 
 test("every English text that shows a count has plural forms", () => {
-  const counted = [...english].filter(([, text]) => text.includes("{{count"));
+  const counted = [...english].filter(([, text]) => COUNT.test(text));
   expect(counted.filter(([key]) => !isPlural(key))).toEqual([]);
 });
 

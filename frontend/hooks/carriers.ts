@@ -10,7 +10,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { refreshFeeds } from "@/hooks/feeds";
+import { feedsKey, refreshFeeds } from "@/hooks/feeds";
 import { refreshMe, useMe } from "@/hooks/me";
 import { api } from "@/services/api";
 import { onChanged } from "@/services/live-updates";
@@ -54,6 +54,16 @@ export function useCarrierCounts(): UseQueryResult<DashboardCounts> {
 
 export function refreshCarrierCounts(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: carrierKeys.counts });
+}
+
+/** A tab stays mounted, and loads close without a word, so coming back to it has to ask again. */
+export function refreshStaleDashboard(): void {
+  for (const queryKey of [carrierKeys.counts, feedsKey]) {
+    void queryClient.refetchQueries(
+      { queryKey, type: "active", stale: true },
+      { cancelRefetch: false },
+    );
+  }
 }
 
 function refreshCarriers(): Promise<void> {

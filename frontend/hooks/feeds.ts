@@ -10,7 +10,11 @@ import { queryClient } from "@/services/query-client";
 export type MatchedLoad = Answer<"GET /requests/for-you">["items"][number];
 export type ReturnLoad = Answer<"GET /empty-vehicles/:id/loads">["items"][number];
 
-const feedsKey = [...requestKeys.lists, "feeds"];
+export const feedsKey = [...requestKeys.lists, "feeds"];
+const emergenciesKey = [...feedsKey, "emergencies"];
+
+// The socket tells a carrier only of emergencies nearby, while the list shows them all.
+queryClient.setQueryDefaults(emergenciesKey, { refetchInterval: 30_000 });
 
 export function useForYou(type?: RequestType): PagedQuery<MatchedLoad> {
   return usePagedList({
@@ -21,7 +25,7 @@ export function useForYou(type?: RequestType): PagedQuery<MatchedLoad> {
 
 export function useEmergencies(): PagedQuery<TransportRequest> {
   return usePagedList({
-    queryKey: [...feedsKey, "emergencies"],
+    queryKey: emergenciesKey,
     fetchPage: (cursor) => api("GET /requests/emergencies", { query: { cursor } }),
   });
 }

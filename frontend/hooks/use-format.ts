@@ -11,6 +11,8 @@ export interface ScreenFormats extends Formats {
   kg: (weight: number) => string;
   /** The day on which an instant falls. */
   dayOf: (instant: string) => string;
+  /** The same in full, for a record: "8 January 2027". */
+  dateOf: (instant: string) => string;
   time: (instant: string) => string;
   /** Day and time. */
   moment: (instant: string) => string;
@@ -31,6 +33,7 @@ export function useFormat(): ScreenFormats {
     km: (distance) => t("terms.km", { value: formats.number(Math.round(distance)) }),
     kg: (weight) => t("terms.kg", { value: formats.number(weight) }),
     dayOf: (instant) => formats.day(local(instant).toFormat("yyyy-MM-dd")),
+    dateOf: (instant) => local(instant).toLocaleString(DateTime.DATE_FULL),
     time: (instant) => local(instant).toLocaleString(DateTime.TIME_24_SIMPLE),
     moment: (instant) =>
       local(instant).toLocaleString({ day: "numeric", month: "short", ...DateTime.TIME_24_SIMPLE }),

@@ -45,6 +45,7 @@ async function busyCarrier(server) {
 const SECTIONS = [
   ["for-you", { screen: "ForYou" }, "GET /requests/for-you"],
   ["emergencies", { screen: "Emergencies" }, "GET /requests/emergencies"],
+  ["offers", { screen: "MyOffers" }, "GET /offers"],
   ["trips", { screen: "CarrierTrips" }, "GET /trips"],
   ["vehicles", { screen: "EmptyVehicles" }, "GET /empty-vehicles"],
   ["reviews", { screen: "CarrierReviews" }, "GET /reviews"],

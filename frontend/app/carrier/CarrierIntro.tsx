@@ -19,15 +19,7 @@ export function CarrierIntro(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Page
-      title={t("common.tabs.carrier")}
-      footer={
-        <Button
-          label={t("carrier.intro.start")}
-          onPress={() => navigation.navigate("CarrierOnboarding")}
-        />
-      }
-    >
+    <Page title={t("common.tabs.carrier")}>
       <Column center gap={space.sm}>
         <RingedIcon icon={Truck} size={120} />
         <Text role="heading" variant="title" center>
@@ -37,6 +29,10 @@ export function CarrierIntro(): ReactElement {
           {t("carrier.intro.message")}
         </Text>
       </Column>
+      <Button
+        label={t("carrier.intro.start")}
+        onPress={() => navigation.navigate("CarrierOnboarding")}
+      />
       <ListGroup>
         <ListRow icon={Route} label={t("carrier.intro.loads")} />
         <ListRow icon={Repeat} label={t("carrier.intro.returns")} />

@@ -36,7 +36,7 @@ export function CarrierRecord({ carrier }: CarrierRecordProps): ReactElement {
         <Banner
           tone="success"
           icon={BadgeCheck}
-          message={t("carrier.profile.badge", { day: format.dayOf(verifiedAt) })}
+          message={t("carrier.profile.badge", { day: format.dateOf(verifiedAt) })}
         />
       ) : (
         <Banner message={t("carrier.profile.noBadge")} />

@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { LiveTripCard } from "@/components/LiveTripCard";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
@@ -9,8 +10,9 @@ import { HeroPage } from "@/components/ui/HeroPage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
-import { useCarrierCounts, useMyCarrier } from "@/hooks/carriers";
+import { refreshStaleDashboard, useCarrierCounts, useMyCarrier } from "@/hooks/carriers";
 import { useForYou } from "@/hooks/feeds";
+import { useCurrentTrips } from "@/hooks/trips";
 import { CarrierIntro } from "./CarrierIntro";
 import { DashboardHeader } from "./DashboardHeader";
 import { MatchedLoadRow } from "./MatchedLoadRow";
@@ -31,6 +33,10 @@ function CarrierDashboard(): ReactElement {
   const profile = useMyCarrier();
   const counts = useCarrierCounts();
   const loads = useForYou();
+  const trips = useCurrentTrips("carrier");
+  useFocusEffect(refreshStaleDashboard);
+
+  const [trip] = trips.items;
   const carrier = profile.data;
   if (!carrier) return <WaitingPage title={t("common.tabs.carrier")} query={profile} />;
 
@@ -46,12 +52,18 @@ function CarrierDashboard(): ReactElement {
         <>
           {carrier.verification !== "verified" && <VerificationBanner carrier={carrier} />}
           <SectionTiles counts={counts.data} onOpen={(screen) => navigation.navigate(screen)} />
+          {trip && (
+            <LiveTripCard
+              trip={trip}
+              onPress={() => navigation.navigate("TripTracker", { tripId: trip.id })}
+            />
+          )}
           <Text role="heading" variant="section" color="onHero" style={styles.heading}>
             {t("carrier.forYou.newest")}
           </Text>
         </>
       }
-      onRefresh={() => Promise.all([profile.refetch(), counts.refetch(), loads.refetch()])}
+      onRefresh={() => Promise.all([profile, counts, loads, trips].map((query) => query.refetch()))}
     >
       {loads.items.length > 0 ? (
         <Column>

@@ -54,7 +54,10 @@ function CheckResult({ carrier, onContinue, onChange }: CheckResultProps): React
       <Button label={t("common.retry")} onPress={onChange} />
     ) : (
       <>
-        <Button label={t("common.continue")} onPress={onContinue} />
+        <Button
+          label={t(hasCoverage(carrier) ? "common.done" : "common.continue")}
+          onPress={onContinue}
+        />
         <Button label={t("carrier.check.change")} variant="ghost" compact onPress={onChange} />
       </>
     );
@@ -74,7 +77,7 @@ function CheckResult({ carrier, onContinue, onChange }: CheckResultProps): React
         <Fact label={t("carrier.company.name")} value={carrier.companyName} />
         <Fact label={t("carrier.company.taxId")} value={carrier.taxId} />
         {carrier.verifiedAt && (
-          <Fact label={t("carrier.check.on")} value={format.dayOf(carrier.verifiedAt)} />
+          <Fact label={t("carrier.check.on")} value={format.dateOf(carrier.verifiedAt)} />
         )}
       </Card>
       {carrier.verification !== "verified" && <Banner message={t("carrier.check.browseOnly")} />}

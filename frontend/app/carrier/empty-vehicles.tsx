@@ -2,15 +2,14 @@ import Truck from "lucide-react-native/icons/truck";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
-import { EmptyVehicleSummary } from "@/components/EmptyVehicleSummary";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { PagedList } from "@/components/ui/PagedList";
 import { useMyCarrier } from "@/hooks/carriers";
 import { useEmptyVehicles } from "@/hooks/empty-vehicles";
 import { useMe } from "@/hooks/me";
+import { MyVehicleRow } from "./MyVehicleRow";
 
 export function EmptyVehicles({ navigation }: ScreenProps<"EmptyVehicles">): ReactElement {
   const { t } = useTranslation();
@@ -34,9 +33,10 @@ export function EmptyVehicles({ navigation }: ScreenProps<"EmptyVehicles">): Rea
         query={vehicles}
         keyOf={(vehicle) => vehicle.id}
         renderItem={(vehicle) => (
-          <Card onPress={() => navigation.navigate("EmptyVehicleLoads", { vehicleId: vehicle.id })}>
-            <EmptyVehicleSummary vehicle={vehicle} />
-          </Card>
+          <MyVehicleRow
+            vehicle={vehicle}
+            onPress={() => navigation.navigate("EmptyVehicleLoads", { vehicleId: vehicle.id })}
+          />
         )}
         empty={
           <EmptyState

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SafetyMenu } from "@/app/account/SafetyMenu";
 import type { ScreenProps } from "@/app/navigation/routes";
@@ -15,6 +15,7 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
+import { refreshFeeds } from "@/hooks/feeds";
 import { useRequest } from "@/hooks/requests";
 import { useFormat } from "@/hooks/use-format";
 import { isRefusal } from "@/services/api-error";
@@ -26,14 +27,21 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
   const query = useRequest(route.params.requestId);
   const load = query.data;
 
-  // What was stored of a load must not stay on screen once the load has closed.
-  if (!load || isRefusal(query.error)) return <RequestUnavailable query={query} />;
+  // Carriers who only looked are not told when a load closes, so a feed may still list it.
+  const isGone = isRefusal(query.error);
+  useEffect(() => {
+    if (isGone) void refreshFeeds();
+  }, [isGone]);
+  if (!load || isGone) return <RequestUnavailable query={query} />;
 
+  const age = format.age(load.createdAt);
   const isOpen = load.status === "open";
   return (
     <Page
       title={t(`terms.requestType.${load.type}`)}
-      subtitle={format.age(load.createdAt)}
+      subtitle={
+        load.offerCount > 0 ? `${age} · ${t("terms.offers", { count: load.offerCount })}` : age
+      }
       footer={(isOpen || load.myOffer) && <LoadActions load={load} />}
       action={
         <SafetyMenu

@@ -13,6 +13,7 @@ import { EmptyVehicleLoads } from "./empty-vehicle-loads";
 import { EmptyVehicles } from "./empty-vehicles";
 import { ForYou } from "./for-you";
 import { LoadDetail } from "./load-detail";
+import { MyOffers } from "./my-offers";
 import type { CarrierParams } from "./params";
 import { PublicProfile } from "./public-profile";
 
@@ -26,6 +27,7 @@ export const carrierScreens: FlowScreens<CarrierParams> = {
   CarrierProfile: { getComponent: () => PublicProfile },
   ForYou: { getComponent: () => ForYou },
   Emergencies: { getComponent: () => Emergencies },
+  MyOffers: { getComponent: () => MyOffers },
   CarrierTrips: { getComponent: () => CarrierTrips },
   CarrierReviews: { getComponent: () => CarrierReviews },
   EmptyVehicles: { getComponent: () => EmptyVehicles },

@@ -41,6 +41,7 @@ export function TruckFilters({ filter, onChange }: TruckFiltersProps): ReactElem
       </Row>
       <DayField
         label={t("carrier.date")}
+        placeholder={t("carrier.trucks.anyDay")}
         value={filter.date}
         onChange={(date) => onChange({ ...filter, date })}
       />
