@@ -1,9 +1,10 @@
 import { approximate, type Place } from "@incotro/domain/places";
-import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder } from "kysely";
 
 import type { Scope, Transaction } from "../../context";
 import type { Tables } from "../../db/database";
 import type { RequestRow } from "../../db/tables/deals";
+import type { FeedTables } from "../../db/tables/feeds";
 
 /** Rounded as strangers see it: detours from exact pins would let a few posts locate an address. */
 export function pinOf(place: Place): string {
@@ -43,11 +44,9 @@ export async function forgetWay({ db }: Transaction, request: RequestRow): Promi
   await db.deleteFrom("load_ways").where("request_id", "=", request.id).execute();
 }
 
-export async function noteWay({ db }: Transaction, request: RequestRow): Promise<void> {
-  if (!request.dropoff) return;
-  await db
-    .insertInto("load_ways")
-    .values({
+export function wayOf(request: RequestRow): Insertable<FeedTables["load_ways"]> | null {
+  return (
+    request.dropoff && {
       request_id: request.id,
       seq: request.seq,
       customer_id: request.customer_id,
@@ -55,6 +54,11 @@ export async function noteWay({ db }: Transaction, request: RequestRow): Promise
       dropoff_pin: pinOf(request.dropoff),
       days: `[${request.date_from},${request.date_to}]`,
       expires_at: request.expires_at,
-    })
-    .execute();
+    }
+  );
+}
+
+export async function noteWay({ db }: Transaction, request: RequestRow): Promise<void> {
+  const way = wayOf(request);
+  if (way) await db.insertInto("load_ways").values(way).execute();
 }

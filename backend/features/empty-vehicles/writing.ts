@@ -19,20 +19,18 @@ import { pinOf } from "./ways";
 
 type PostColumns = Omit<Insertable<CarrierTables["empty_vehicles"]>, "carrier_id" | "created_at">;
 
-/** Checks that the carrier may post this, and works out all that follows from it. */
-async function settlePost(
-  scope: Scope,
-  carrierId: string,
-  post: NewEmptyVehicle,
-): Promise<PostColumns> {
+async function requireVerified(scope: Scope, carrierId: string): Promise<void> {
   const { verified } = await scope.db
     .selectNoFrom(isVerifiedCarrier(carrierId).as("verified"))
     .executeTakeFirstOrThrow();
   if (!verified) throw new Refusal("carrier_not_verified");
+}
 
+/** Checks what a carrier wrote, and works out all that follows from it. */
+export function settlePost(post: NewEmptyVehicle, now: Date): PostColumns {
   const { place: origin, timeZone } = resolvePlace(post.origin, "origin");
   const { place: destination } = resolvePlace(post.destination, "destination");
-  const dayError = plannedDayError(post.date, dayAt(scope.now(), timeZone));
+  const dayError = plannedDayError(post.date, dayAt(now, timeZone));
   if (dayError) throw new Refusal("invalid", { date: dayError });
   return {
     vehicle_type: post.vehicleType,
@@ -69,7 +67,8 @@ export async function postVehicle(
   carrierId: string,
   post: NewEmptyVehicle,
 ): Promise<EmptyVehicle> {
-  const columns = await settlePost(scope, carrierId, post);
+  await requireVerified(scope, carrierId);
+  const columns = settlePost(post, scope.now());
   const { id } = await scope.db
     .insertInto("empty_vehicles")
     .values({ ...columns, carrier_id: carrierId, created_at: scope.now() })
@@ -88,7 +87,8 @@ export function editVehicle(
   return ctx.transaction(async (tx) => {
     const before = await ownVehicle(tx, carrierId, vehicleId);
     const post = { ...before, vehicleType: before.vehicle_type, ...changes };
-    const columns = await settlePost(tx, carrierId, post);
+    await requireVerified(tx, carrierId);
+    const columns = settlePost(post, tx.now());
     await tx.db.updateTable("empty_vehicles").set(columns).where("id", "=", vehicleId).execute();
     return readVehicle(tx, carrierId, vehicleId);
   });
