@@ -57,13 +57,20 @@ export function Emergency({ navigation }: ScreenProps<"Emergency">): ReactElemen
     if (draft.pickup) finishSending();
   }, [draft.pickup]);
 
+  function whatIsMissing(): string | undefined {
+    if (!draft.details.problem) return t("emergency.needsProblem");
+    return draft.pickup ? undefined : t("emergency.needsPlace");
+  }
+
   const isWaiting = sendsWhenPlaced && position.isFinding;
   return (
     <Page
       title={t("emergency.title")}
       footer={
         <>
-          {form.showsErrors && !checked.ok && !isWaiting && <CheckFieldsNote />}
+          {form.showsErrors && !checked.ok && !isWaiting && (
+            <CheckFieldsNote message={whatIsMissing()} />
+          )}
           <Button
             variant="danger"
             icon={Siren}

@@ -2,12 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/ui/Text";
 
+interface CheckFieldsNoteProps {
+  message?: string;
+}
+
 /** Goes beside the button, since the field at fault may be scrolled out of sight. */
-export function CheckFieldsNote(): ReactElement {
+export function CheckFieldsNote({ message }: CheckFieldsNoteProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Text variant="label" color="dangerText" center>
-      {t("errors.invalid")}
+      {message ?? t("errors.invalid")}
     </Text>
   );
 }

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SafetyActions } from "@/app/emergency/SafetyActions";
 import type { ScreenProps } from "@/app/navigation/routes";
+import { OffersSection } from "@/app/offers/OffersSection";
 import { PassingTrucks } from "@/app/trucks/PassingTrucks";
 import { RequestTicket } from "@/components/RequestTicket";
 import { RouteMap } from "@/components/RouteMap";
@@ -85,6 +86,7 @@ function PublishedRequest({ requestId }: PublishedRequestProps): ReactElement {
         {request.needsNewDates && <Banner message={t("request.needsNewDates")} />}
         {awaitsOffers && <AlertedCarriers request={request} />}
       </Column>
+      <OffersSection request={request} />
       <RequestTicket request={request} />
       <RouteMap from={request.pickup} to={request.dropoff} />
       {isOpen && request.urgent && <SafetyActions place={request.pickup} />}
