@@ -63,7 +63,7 @@ test("a notification opens its subject, and a toggle stops the next one", async 
 
   await tap(page, t("common.withUnread", { label: title, unread: 1 }));
   await page.getByRole("button", { name: notice.title }).click();
-  await expect(page.getByRole("button", { name: t("offers.accept") })).toBeVisible();
+  await expect(page.getByRole("button", { name: t("offers.action.accept") })).toBeVisible();
   await tap(page, t("common.back"));
 
   await tap(page, t("account.notifications.settings"));

@@ -3,7 +3,6 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -23,7 +22,6 @@ export function BlockedPeople(): ReactElement {
   function renderBlock({ userId, name }: Block): ReactElement {
     return (
       <Card style={styles.row}>
-        <Avatar name={name} />
         <Text variant="strong" style={styles.name}>
           {name ?? t("common.formerUser")}
         </Text>

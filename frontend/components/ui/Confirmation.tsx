@@ -1,8 +1,9 @@
-import { useEffect, useId, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 import { space } from "@/constants/theme";
+import { useIsNewest } from "@/hooks/use-is-newest";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { Column } from "./Column";
@@ -19,10 +20,9 @@ interface Question {
 
 interface Confirmations {
   asked: (Question & { answer: (confirmed: boolean) => void }) | null;
-  hosts: string[];
 }
 
-const useConfirmations = create<Confirmations>(() => ({ asked: null, hosts: [] }));
+const useConfirmations = create<Confirmations>(() => ({ asked: null }));
 const { getState, setState } = useConfirmations;
 
 export function confirm(question: Question): Promise<boolean> {
@@ -42,15 +42,9 @@ export function confirm(question: Question): Promise<boolean> {
  */
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
-  const id = useId();
-  const asked = useConfirmations((state) => (state.hosts.at(-1) === id ? state.asked : null));
-
-  useEffect(() => {
-    setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
-
-  if (!asked) return null;
+  const isNewest = useIsNewest("confirmationHosts");
+  const asked = useConfirmations((state) => state.asked);
+  if (!asked || !isNewest) return null;
   return (
     <Overlay label={asked.title} onClose={() => asked.answer(false)}>
       <View style={styles.frame}>

@@ -33,7 +33,11 @@ export function HeroPage({ header, hero, children, onRefresh }: HeroPageProps): 
       <View style={styles.overscroll} />
       <View style={[styles.header, { paddingTop: insets.top + space.lg }]}>{header}</View>
       <OfflineNotice />
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         {hero ? <View style={styles.hero}>{hero}</View> : null}
         <View style={[styles.body, { paddingBottom: clearance + space.md }]}>
           <LinearGradient colors={[colors.hero, colors.page]} style={styles.fade} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
+import { useIsNewest } from "@/hooks/use-is-newest";
 import { themedStyles } from "@/hooks/use-theme";
 
 interface OverlayProps {
@@ -11,12 +12,14 @@ interface OverlayProps {
 /** Dims the screen behind a dialog. A tap outside, or the system's back, closes it. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const isOnTop = useIsNewest("overlays");
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={!isOnTop}
       onRequestClose={onClose}
     >
       <View
