@@ -7,6 +7,7 @@ import { SelectField, type SelectFieldProps } from "@/components/ui/SelectField"
 import { useServices } from "@/hooks/services";
 import { useFormat } from "@/hooks/use-format";
 import { useToday } from "@/hooks/use-today";
+import { laterDay } from "@/utils/calendar-day";
 
 interface DayFieldProps extends Omit<SelectFieldProps, "onPress"> {
   onChange: (day: string) => void;
@@ -14,15 +15,13 @@ interface DayFieldProps extends Omit<SelectFieldProps, "onPress"> {
   firstDay?: string | null;
 }
 
-const later = (day: string, other?: string | null): string => (other && other > day ? other : day);
-
 export function DayField({ value, onChange, firstDay, ...field }: DayFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { DayPicker } = useServices();
   const [isOpen, setOpen] = useState(false);
   const today = useToday();
-  const earliest = later(today, firstDay);
+  const earliest = laterDay(today, firstDay);
 
   return (
     <>
@@ -36,7 +35,7 @@ export function DayField({ value, onChange, firstDay, ...field }: DayFieldProps)
       {isOpen && (
         <DayPicker
           title={field.label}
-          day={later(earliest, value)}
+          day={laterDay(earliest, value)}
           firstDay={earliest}
           lastDay={addDays(today, LIMITS.daysAhead)}
           onDismiss={() => setOpen(false)}

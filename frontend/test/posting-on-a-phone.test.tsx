@@ -13,6 +13,7 @@ import { phoneMaps } from "@/services/phone/maps";
 import { PhoneDayPicker } from "@/services/phone/PhoneDayPicker";
 import { phonePhotoFiles } from "@/services/phone/photo-files";
 import { restorePreferences } from "@/store/preferences";
+import { today } from "@/utils/calendar-day";
 
 jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("react-native-maps", () => ({
@@ -46,6 +47,12 @@ test("10 March picked at 00:30 in Bucharest is 10 March", async () => {
   );
   if (Platform.OS === "ios") await userEvent.press(screen.getByText("Done"));
   expect(onPick).toHaveBeenCalledWith("2027-03-10");
+});
+
+test("at 22:30 in London, the day that has ended in Romania is not on offer", () => {
+  Settings.defaultZone = "Europe/London";
+  expect(today(new Date("2027-03-09T21:30:00Z"))).toBe("2027-03-09");
+  expect(today(new Date("2027-03-09T22:30:00Z"))).toBe("2027-03-10");
 });
 
 test("an unsent photo outlives the cache, and uploads with a uri, a name and a type", async () => {

@@ -11,6 +11,7 @@ import { Section } from "@/components/ui/Section";
 import { space } from "@/constants/theme";
 import type { DraftForm } from "@/hooks/drafts";
 import { useToday } from "@/hooks/use-today";
+import { laterDay } from "@/utils/calendar-day";
 
 /** Days from today. */
 const SHORTCUTS = [
@@ -61,7 +62,7 @@ export function WhenFields({ form: { draft, change, errorAt } }: WhenFieldsProps
         label={t("post.when.from")}
         value={dateFrom}
         error={errorAt("dateFrom")}
-        onChange={(day) => change({ dateFrom: day, dateTo: dateTo && dateTo > day ? dateTo : day })}
+        onChange={(day) => change({ dateFrom: day, dateTo: laterDay(day, dateTo) })}
       />
       <DayField
         label={t("post.when.to")}
