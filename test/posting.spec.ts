@@ -147,6 +147,29 @@ for (const [type, story] of Object.entries(stories)) {
   });
 }
 
+test("a booked request is cancelled with a reason, posted again, and that draft discarded", async ({
+  server,
+  open,
+  t,
+}) => {
+  const { customer, carrier, request, trip } = await server.booking();
+  const app = posting(await open(customer, `/r/${request.id}`), t);
+
+  await app.button(t("request.cancel.action")).click();
+  await app.field(t("request.cancel.reason")).fill("The buyer withdrew");
+  await app.inDialog(t("request.cancel.action")).click();
+  await app.button(t("request.postAgain")).click();
+  await expect(app.field("Total weight")).toHaveValue("800");
+  const { cancellation } = await carrier.call("GET /trips/:id", { params: trip });
+  expect(cancellation.reason).toBe("The buyer withdrew");
+
+  await app.next("where");
+  await app.button(t("post.finishLater")).click();
+  await app.button(t("common.discard")).click();
+  await app.inDialog(t("common.discard")).click();
+  await expect(app.shown(t("post.draft.title"))).toBeHidden();
+});
+
 test("each broken rule gives its message at its field", async ({ server, open, t }) => {
   const page = await open(await server.customer(), { screen: "PostRequest" });
   const app = posting(page, t);

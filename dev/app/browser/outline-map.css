@@ -98,7 +98,7 @@
   translate: -50% -50%;
 }
 
-.outline-map .town span::after {
+.outline-map [data-label]::after {
   content: attr(data-label);
   position: absolute;
   top: -5px;
@@ -114,6 +114,13 @@
   height: 12px;
   border: 3px solid var(--halo);
   background: var(--pin);
+}
+.outline-map .end span::after {
+  top: -20px;
+  left: 50%;
+  color: var(--route);
+  font: 12px/14px Inter_700Bold;
+  translate: -50%;
 }
 .outline-map .start span {
   background: var(--route);

@@ -1,4 +1,4 @@
-import type { Point } from "@incotro/domain/places";
+import { straightLineKm, type Point } from "@incotro/domain/places";
 import * as L from "leaflet";
 import type { PinMapProps, RoutePreviewProps } from "@/services/maps";
 import mapData from "./map-data.json";
@@ -12,6 +12,7 @@ const { countries, counties, towns } = mapData as unknown as {
 };
 
 const LETTER_WIDTH = 6.5;
+const TOWN_RADIUS_KM = 3;
 const LINE_HEIGHT = 14;
 const ROOM_AROUND_LABEL = 12;
 /** Any closer, and there is nothing in the bundled data to see. */
@@ -34,15 +35,21 @@ function mark(at: L.LatLngExpression, className: string, label = ""): L.Marker {
     icon,
     interactive: false,
     keyboard: false,
-    zIndexOffset: label ? 0 : 1000,
   });
 }
 
+function townUnder(end: Point): string | undefined {
+  return towns.find(([, lat, lng]) => straightLineKm({ lat, lng }, end) < TOWN_RADIUS_KM)?.[0];
+}
+
 /** The largest towns in view whose names have room. */
-function townMarks(map: L.Map): L.Marker[] {
+function townMarks(map: L.Map, ends: Point[]): L.Marker[] {
   const inView = map.getBounds();
   const size = map.getSize();
-  const taken: L.Bounds[] = [];
+  const taken = ends.map((end) => {
+    const dot = map.latLngToContainerPoint(end);
+    return L.bounds(dot.subtract([32, 24]), dot.add([32, 4]));
+  });
   return towns.flatMap(([label, lat, lng]) => {
     if (!inView.contains([lat, lng])) return [];
     const dot = map.latLngToContainerPoint([lat, lng]);
@@ -75,10 +82,11 @@ export function createOutlineMap(frame: HTMLElement, interactive: boolean): Outl
 
   const names = L.layerGroup().addTo(map);
   const route = L.layerGroup().addTo(map);
+  let ends: Point[] = [];
   map.on("click", ({ latlng }) => map.panTo(latlng));
   map.on("moveend", () => {
     names.clearLayers();
-    townMarks(map).forEach((town) => names.addLayer(town));
+    townMarks(map, ends).forEach((town) => names.addLayer(town));
   });
 
   return {
@@ -90,15 +98,17 @@ export function createOutlineMap(frame: HTMLElement, interactive: boolean): Outl
       });
     },
     showRoute({ from, to }) {
-      const ends = to ? [from, to] : [from];
+      ends = to ? [from, to] : [from];
       route.clearLayers();
       map.fitBounds(L.latLngBounds(ends), {
-        padding: [64, 32],
+        padding: [56, 36],
         maxZoom: CLOSEST_USEFUL_ZOOM - 1,
         animate: false,
       });
       route.addLayer(L.polyline(ends, { className: "route", interactive: false }));
-      route.addLayer(mark(from, "end start")).addLayer(mark(to ?? from, "end"));
+      for (const end of ends) {
+        route.addLayer(mark(end, end === ends.at(-1) ? "end" : "end start", townUnder(end)));
+      }
     },
     remove: () => void map.remove(),
   };

@@ -23,7 +23,14 @@ export function HomeHeader(): ReactElement {
   return (
     <Row gap={space.sm}>
       <Column grow gap={0}>
-        <Text role="heading" variant="heading" color="onHero" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="heading"
+          color="onHero"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
           {t("home.greeting", { name: displayName?.split(" ")[0] ?? "" })}
         </Text>
         {county && (

@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
-import { Fact } from "@/components/ui/Fact";
 import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { radius, space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
@@ -26,6 +26,14 @@ export function EstimateCard({ cargo, distanceKm }: EstimateCardProps): ReactEle
   const { total, ratePerKm, rooms, raisedToMinimum } = estimate;
   const ron = (amount: number): string => format.money(Math.round(amount), "RON");
   const distance = t("terms.km", { value: format.number(distanceKm) });
+  const sum = [
+    { term: `${distance} × ${ron(ratePerKm)}`, amount: distanceKm * ratePerKm },
+    {
+      term: `${t("common.cargo.rooms", { count: rooms })} × ${ron(RON_PER_ROOM)}`,
+      amount: rooms * RON_PER_ROOM,
+    },
+    { term: t("post.estimate.minimum"), amount: raisedToMinimum ? MINIMUM_ESTIMATE : 0 },
+  ].filter(({ amount }) => amount > 0);
 
   return (
     <Card>
@@ -35,16 +43,14 @@ export function EstimateCard({ cargo, distanceKm }: EstimateCardProps): ReactEle
         <Pill tone="warning" label={t("terms.referenceOnly")} />
       </Column>
       <Column gap={space.sm} style={styles.sum}>
-        <Fact label={`${distance} × ${ron(ratePerKm)}`} value={ron(distanceKm * ratePerKm)} />
-        {rooms > 0 && (
-          <Fact
-            label={`${t("common.cargo.rooms", { count: rooms })} × ${ron(RON_PER_ROOM)}`}
-            value={ron(rooms * RON_PER_ROOM)}
-          />
-        )}
-        {raisedToMinimum && (
-          <Fact label={t("post.estimate.minimum")} value={ron(MINIMUM_ESTIMATE)} />
-        )}
+        {sum.map(({ term, amount }) => (
+          <Row key={term} spread gap={space.sm}>
+            <Text variant="small" style={styles.term}>
+              {term}
+            </Text>
+            <Text variant="label">{ron(amount)}</Text>
+          </Row>
+        ))}
       </Column>
       <Text variant="small" center>
         {t("post.estimate.explained")}
@@ -54,5 +60,6 @@ export function EstimateCard({ cargo, distanceKm }: EstimateCardProps): ReactEle
 }
 
 const useStyles = themedStyles((colors) => ({
-  sum: { padding: space.lg, borderRadius: radius.tile, backgroundColor: colors.inset },
+  sum: { padding: space.md, borderRadius: radius.tile, backgroundColor: colors.inset },
+  term: { flexShrink: 1 },
 }));
