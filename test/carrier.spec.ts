@@ -138,9 +138,15 @@ test("For you scrolls on past its first page, and a new load does not move it", 
   await scrollTo(oldest, 3000);
   const place = await topOf(oldest);
 
-  const refreshed = page.waitForResponse(/for-you\?cursor/);
+  const listHeight = () =>
+    oldest.evaluate((part) => {
+      while (part.scrollTop === 0) part = part.parentElement;
+      return part.scrollHeight;
+    });
+  const height = await listHeight();
+
   await postCar("Newest");
-  await (await refreshed).finished();
+  await expect.poll(listHeight).toBeGreaterThan(height + 100);
   await expect.poll(async () => Math.abs((await topOf(oldest)) - place)).toBeLessThan(2);
   await scrollTo(button(page, /Dacia Newest.*Your region/), -3000);
 });
@@ -167,4 +173,46 @@ test("check 10: Emergencies lists the carrier's own county first", async ({ serv
     const tops = await Promise.all(fromTheTop.map(topOf));
     expect(tops).toEqual([...new Set(tops)].sort((one, other) => one - other));
   }).toPass();
+});
+
+test("the dashboard follows a load from question and offer to trip, and drops one that has closed", async ({
+  server,
+  open,
+  t,
+}) => {
+  const [carrier, customer] = await Promise.all([server.carrier(), server.customer()]);
+  const cancelled = await customer.post({ dropoff: PINS.iasi });
+  const request = await customer.post({ dropoff: PINS.sibiu });
+  await server.settle();
+  const page = await open(carrier, CARRIER_TAB);
+  const loadTo = (town) => button(page, new RegExp(`${town}.*Your region`));
+
+  await loadTo("Iași").waitFor();
+  await customer.call("POST /requests/:id/cancel", { params: cancelled, body: {} });
+  await loadTo("Iași").click();
+  await expect(heading(page, t("request.closed"))).toBeVisible();
+  await tap(page, t("common.back"));
+  await expect(loadTo("Iași")).toBeHidden();
+
+  await loadTo("Sibiu").click();
+  await tap(page, t("carrier.load.ask"));
+  await expect(field(page, t("chat.message"))).toBeEditable();
+  await tap(page, t("common.back"));
+  await tap(page, t("carrier.load.offer"));
+  await page.getByRole("textbox").first().fill("900");
+  await tap(page, t("offers.form.send"));
+  await expect(button(page, t("offers.form.send"))).toBeHidden();
+  await tap(page, t("common.back"));
+  await expect(button(page, /^Your offer: RON\s900/)).toBeVisible();
+  await tap(page, t("common.back"));
+  await expect(loadTo("Sibiu")).toContainText(/Your offer: RON\s900/);
+  await tap(page, `${t("carrier.section.myOffers")}: 1`);
+  await expect(button(page, "Sibiu")).toContainText(/RON\s900/);
+  await tap(page, t("common.back"));
+
+  const offers = await customer.call("GET /offers", { query: { requestId: request.id } });
+  await customer.accept(offers.items[0]);
+  await expect(button(page, `${t("carrier.section.activeTrips")}: 1`)).toBeVisible();
+  await expect(button(page, `${t("carrier.section.myOffers")}: 0`)).toBeVisible();
+  await expect(heading(page, t("carrier.forYou.empty.title"))).toBeVisible();
 });

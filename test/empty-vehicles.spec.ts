@@ -67,7 +67,7 @@ test("a carrier edits an empty vehicle, then deletes it", async ({ server, open,
   await expect(button(page, `${t("carrier.section.emptyVehicles")}: 0`)).toBeVisible();
 });
 
-test("a customer filters the available trucks, reads a carrier's record and requests the truck", async ({
+test("a customer filters the available trucks, reads a carrier's record, writes and requests the truck", async ({
   server,
   open,
   t,
@@ -87,6 +87,14 @@ test("a customer filters the available trucks, reads a carrier's record and requ
   await button(page, "Trans Rapid SRL").click();
   await expect(screen).toContainText(/Trips completed1Trips backed out of0/);
   await expect(screen).toContainText("Careful with the pallets.");
+  await tap(page, t("common.back"));
+
+  await tap(page, t("carrier.trucks.message"));
+  await field(page, t("chat.message")).fill("Is there room for a piano?");
+  await tap(page, t("chat.send"));
+  await expect
+    .poll(async () => (await carrier.call("GET /threads")).items[0].lastMessage?.text)
+    .toBe("Is there room for a piano?");
   await tap(page, t("common.back"));
 
   await tap(page, t("carrier.trucks.request"));

@@ -109,6 +109,11 @@ scene(
   { loads: "GET /requests/:id" },
 );
 
+scene("load-roadside-offered", async ({ server, open }) => {
+  const { carrier, request } = await server.negotiation({ type: "assistance" }, { price: 250 });
+  return open(carrier, { screen: "LoadDetail", params: { requestId: request.id } });
+});
+
 scene("load-while-pending", async ({ server, open }) => {
   const [carrier, driver] = await Promise.all([server.carrier(), server.customer()]);
   await makePending(server, carrier);
@@ -124,6 +129,13 @@ scene(
   },
   { loads: "GET /empty-vehicles/:id/loads" },
 );
+
+scene("vehicle-expired", async ({ server, open }) => {
+  const carrier = await server.carrier();
+  const { id } = await carrier.postTruck();
+  await server.travel({ days: 4, runJobs: false });
+  return open(carrier, { screen: "EmptyVehicleLoads", params: { vehicleId: id } });
+});
 
 scene(
   "public-profile",

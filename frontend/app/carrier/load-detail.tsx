@@ -1,12 +1,15 @@
+import Navigation from "lucide-react-native/icons/navigation";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SafetyMenu } from "@/app/account/SafetyMenu";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { RequestUnavailable } from "@/app/requests/RequestUnavailable";
+import { showInMaps } from "@/app/trips/other-apps";
 import { RequestTicket } from "@/components/RequestTicket";
 import { RouteMap } from "@/components/RouteMap";
 import { StatusPill } from "@/components/StatusPill";
 import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
 import { Page } from "@/components/ui/Page";
@@ -57,7 +60,17 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
       <RequestTicket request={load} />
       <Column gap={space.sm}>
         <RouteMap from={load.pickup} to={load.dropoff} />
-        {!load.exactPins && <Text variant="caption">{t("carrier.load.approximate")}</Text>}
+        {load.exactPins ? (
+          <Button
+            label={t("trips.openInMaps", { place: load.pickup.label })}
+            icon={Navigation}
+            variant="secondary"
+            compact
+            onPress={() => showInMaps(load.pickup)}
+          />
+        ) : (
+          <Text variant="caption">{t("carrier.load.approximate")}</Text>
+        )}
       </Column>
       <Section title={t("carrier.load.customer")}>
         <Card>

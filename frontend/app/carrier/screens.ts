@@ -1,4 +1,3 @@
-import type { CarrierProfile } from "@incotro/domain/carriers";
 import type { FlowScreens, TabScreen } from "@/app/navigation/flow-screens";
 import { CarrierCoverage } from "./carrier-coverage";
 import { CarrierTab } from "./carrier-dashboard";
