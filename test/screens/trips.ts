@@ -91,3 +91,17 @@ scene("tracker-reviewed", async ({ server, open }) => {
   await carrier.review(trip, 5, "Marfa era pregătită, încărcarea a durat zece minute.");
   return open(carrier, trackerOf(trip));
 });
+
+scene("trips-on-home", async ({ server, open }) => {
+  const { customer, carrier } = await server.booking("delivered");
+  const request = await customer.post({
+    type: "vehicle",
+    pickup: PINS.stuttgart,
+    dropoff: PINS.timisoara,
+  });
+  await carrier.drive(
+    await customer.accept(await carrier.offer(request, { price: 480, currency: "EUR" })),
+    "on_the_way",
+  );
+  return open(customer);
+});

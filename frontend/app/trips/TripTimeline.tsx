@@ -1,4 +1,3 @@
-import { addMinutes } from "@incotro/domain/days";
 import { TRIP_STEPS, type TripStatus } from "@incotro/domain/trip-rules";
 import type { Trip } from "@incotro/domain/trips";
 import type { LucideIcon } from "lucide-react-native";
@@ -20,6 +19,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { themedStyles, useColors } from "@/hooks/use-theme";
 import { useTripWords } from "@/hooks/use-trip-words";
 import type { OutboxPhoto } from "@/store/outbox";
+import { promisedArrival } from "./promised-arrival";
 
 const DOT = 22;
 
@@ -51,10 +51,8 @@ function useEntries(trip: Trip): Entry[] {
   const { booking, events } = trip;
 
   function promised(status: TripStatus): string | undefined {
-    if (booking.etaMinutes !== null) {
-      const arrival = addMinutes(new Date(trip.createdAt), booking.etaMinutes);
-      return status === "loaded" ? format.time(arrival.toISOString()) : undefined;
-    }
+    const arrival = promisedArrival(trip);
+    if (arrival) return status === "loaded" ? format.time(arrival) : undefined;
     if (status === "loaded") return format.day(booking.pickupDate);
     return status === "delivered" ? format.day(booking.deliveryDate) : undefined;
   }

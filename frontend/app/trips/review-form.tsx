@@ -2,6 +2,7 @@ import { LIMITS } from "@incotro/domain/limits";
 import { editableUntil, newReview, REVIEW_ASPECTS } from "@incotro/domain/reviews";
 import type { Trip } from "@incotro/domain/trips";
 import { useNavigation } from "@react-navigation/native";
+import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import { Column } from "@/components/ui/Column";
 import { ErrorBanner } from "@/components/ui/ErrorBanner";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Page } from "@/components/ui/Page";
+import { RingedIcon } from "@/components/ui/RingedIcon";
 import { StarInput } from "@/components/ui/StarInput";
 import { Text } from "@/components/ui/Text";
 import { Ticket } from "@/components/ui/Ticket";
@@ -75,8 +77,9 @@ function TripReview({ trip }: TripReviewProps): ReactElement {
         </>
       }
     >
-      <Column gap={space.sm}>
-        <Text role="heading" variant="title" center>
+      <Column gap={space.xs}>
+        <RingedIcon icon={Star} size={88} />
+        <Text role="heading" variant="heading" center>
           {t("trips.review.question", { name: otherName })}
         </Text>
         <Text variant="small" center>

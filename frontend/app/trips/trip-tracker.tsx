@@ -15,7 +15,7 @@ import { ContactCapsule } from "./ContactCapsule";
 import { NextStep } from "./NextStep";
 import { RefusedStep } from "./RefusedStep";
 import { TripFacts } from "./TripFacts";
-import { TripOutcome } from "./TripOutcome";
+import { TripHeadline } from "./TripHeadline";
 import { TripTimeline } from "./TripTimeline";
 import { WaysOut } from "./WaysOut";
 
@@ -30,6 +30,10 @@ function TrackedTrip({ trip, onRefresh }: TrackedTripProps): ReactElement {
   const { statusName } = useTripWords(trip);
   const { id: tripId, requestId, status, side } = trip;
 
+  function openRequest(): void {
+    navigate(side === "customer" ? "RequestDetail" : "LoadDetail", { requestId }, { pop: true });
+  }
+
   function mainAction(): ReactElement | null {
     if (status === "delivered") {
       return trip.myReview ? null : (
@@ -42,10 +46,7 @@ function TrackedTrip({ trip, onRefresh }: TrackedTripProps): ReactElement {
     }
     if (status === "cancelled") {
       return side === "carrier" ? null : (
-        <Button
-          label={t("trips.seeRequest")}
-          onPress={() => navigate("RequestDetail", { requestId }, { pop: true })}
-        />
+        <Button label={t("trips.seeRequest")} onPress={openRequest} />
       );
     }
     return side === "carrier" ? <NextStep trip={trip} /> : null;
@@ -62,11 +63,14 @@ function TrackedTrip({ trip, onRefresh }: TrackedTripProps): ReactElement {
       onRefresh={onRefresh}
     >
       <RefusedStep trip={trip} />
-      <TripOutcome trip={trip} />
+      <TripHeadline trip={trip} />
       <TripFacts trip={trip} />
       <ContactCapsule trip={trip} />
       <TripTimeline trip={trip} />
       <BookingTicket trip={trip} />
+      {status !== "cancelled" && (
+        <Button variant="secondary" label={t("trips.seeRequest")} onPress={openRequest} />
+      )}
       <WaysOut trip={trip} />
     </Page>
   );

@@ -14,14 +14,16 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
 import { useRequest } from "@/hooks/requests";
+import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/hooks/use-now";
 import { useTripWords } from "@/hooks/use-trip-words";
+import { promisedArrival } from "./promised-arrival";
 
-interface TripOutcomeProps {
+interface TripHeadlineProps {
   trip: Trip;
 }
 
-function ReopenedNote({ trip }: TripOutcomeProps): ReactElement | null {
+function ReopenedNote({ trip }: TripHeadlineProps): ReactElement | null {
   const { t } = useTranslation();
   const { data: request } = useRequest(trip.requestId);
   return request?.status === "open" ? (
@@ -29,13 +31,28 @@ function ReopenedNote({ trip }: TripOutcomeProps): ReactElement | null {
   ) : null;
 }
 
-/** How the trip ended, once it has. */
-export function TripOutcome({ trip }: TripOutcomeProps): ReactElement | null {
+function GoodNews({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <Column gap={space.xs}>
+      <RingedIcon icon={Check} size={104} />
+      <Text role="heading" variant="title" center>
+        {title}
+      </Text>
+      <Text color="textMuted" center>
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+/** What matters most just now: that it is booked, when help comes, or how the trip ended. */
+export function TripHeadline({ trip }: TripHeadlineProps): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const format = useFormat();
   const now = useNow();
   const { otherName, statusName } = useTripWords(trip);
-  const { cancellation, myReview } = trip;
+  const { cancellation, myReview, status } = trip;
 
   if (cancellation) {
     return (
@@ -63,16 +80,28 @@ export function TripOutcome({ trip }: TripOutcomeProps): ReactElement | null {
       </Section>
     );
   }
-  if (trip.status !== "delivered") return null;
-  return (
-    <Column gap={space.xs}>
-      <RingedIcon icon={Check} size={124} />
-      <Text role="heading" variant="title" center>
-        {statusName("delivered")}
-      </Text>
-      <Text color="textMuted" center>
-        {t("trips.review.question", { name: otherName })}
-      </Text>
-    </Column>
-  );
+  if (status === "delivered") {
+    return (
+      <GoodNews
+        title={statusName(status)}
+        message={t("trips.review.question", { name: otherName })}
+      />
+    );
+  }
+
+  const arrival = promisedArrival(trip);
+  if (arrival && (status === "accepted" || status === "departed")) {
+    return (
+      <Column gap={0}>
+        <Text variant="overline" center>
+          {t("trips.promisedArrival")}
+        </Text>
+        <Text variant="price" center>
+          {format.time(arrival)}
+        </Text>
+      </Column>
+    );
+  }
+  if (status !== "accepted" || trip.side === "carrier") return null;
+  return <GoodNews title={t("terms.requestStatus.accepted")} message={t("trips.booked")} />;
 }
