@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -20,6 +21,8 @@ interface PagedListOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<ListPage<Item>>;
   enabled?: boolean;
+  /** Keeps the rows on screen while those of a new key, such as another sort, load. */
+  keepPrevious?: boolean;
 }
 
 function itemsOf<Item>(data: Partial<Pages<Item>> | undefined): Item[] {
@@ -30,10 +33,12 @@ export function usePagedList<Item>({
   queryKey,
   fetchPage,
   enabled,
+  keepPrevious,
 }: PagedListOptions<Item>): PagedQuery<Item> {
   const query = useInfiniteQuery({
     queryKey,
     enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

@@ -11,3 +11,8 @@
     box-shadow: 0 0 48px rgb(0 0 0 / 45%);
   }
 }
+
+/* A multi-line field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,7 +1,8 @@
-import { openURL } from "expo-linking";
+import { formatIncompletePhoneNumber } from "libphonenumber-js/min";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { dial } from "@/app/trips/other-apps";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, TOUCH_TARGET } from "@/constants/theme";
@@ -15,15 +16,16 @@ export function CallBar({ phone }: CallBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const spaced = formatIncompletePhoneNumber(phone);
   return (
     <Touchable
-      aria-label={t("chat.call", { phone })}
-      onPress={() => openURL(`tel:${phone}`)}
+      aria-label={t("chat.call", { phone: spaced })}
+      onPress={() => dial(phone)}
       style={styles.capsule}
     >
       <Phone size={18} color={colors.accent} />
       <Text variant="strong" color="onHero">
-        {phone}
+        {spaced}
       </Text>
     </Touchable>
   );

@@ -32,7 +32,6 @@ export function Composer({ thread, onFocusChange, onSent }: ComposerProps): Reac
   const { photoFiles } = useServices();
   const { text, file } = useMessageDraft(thread.id);
   const [choosingPhoto, setChoosingPhoto] = useState(false);
-  const [textHeight, setTextHeight] = useState(0);
 
   const checked = check(newMessage.shape.text, text);
   const error = checked.ok ? undefined : fieldText(Object.values(checked.fields)[0]);
@@ -44,7 +43,6 @@ export function Composer({ thread, onFocusChange, onSent }: ComposerProps): Reac
 
   function send(): void {
     sendMessageDraft(thread.id);
-    setTextHeight(0);
     onSent();
   }
 
@@ -85,10 +83,9 @@ export function Composer({ thread, onFocusChange, onSent }: ComposerProps): Reac
           maxFontSizeMultiplier={1.5}
           value={text}
           onChangeText={(typed) => editMessageDraft(thread.id, { text: typed })}
-          onContentSizeChange={(event) => setTextHeight(event.nativeEvent.contentSize.height)}
           onFocus={() => onFocusChange(true)}
           onBlur={() => onFocusChange(false)}
-          style={[styles.input, { height: text ? textHeight : 0 }]}
+          style={styles.input}
         />
         <IconButton
           variant="primary"

@@ -8,6 +8,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Column } from "@/components/ui/Column";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/theme";
+import { useOffer } from "@/hooks/offers";
 import { CallBar } from "./CallBar";
 import { Composer } from "./Composer";
 import { DealBar } from "./DealBar";
@@ -23,7 +24,7 @@ interface ConversationProps {
 export function Conversation({ thread }: ConversationProps): ReactElement {
   const { t } = useTranslation();
   const { name, route } = useThreadTitles(thread);
-  const offer = undefined;
+  const offer = useOffer(thread.offerId).data;
   const list = useRef<FlatList<ThreadEntry>>(null);
   const [composing, setComposing] = useState(false);
   // Above an open keyboard, a small phone has room for the deal or for the messages.

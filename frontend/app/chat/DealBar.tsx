@@ -6,7 +6,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { StatusPill } from "@/components/StatusPill";
+import { OfferActions } from "@/app/offers/OfferActions";
+import { OfferStanding } from "@/components/OfferStanding";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
@@ -56,10 +57,17 @@ export function DealBar({ thread, offer }: DealBarProps): ReactElement | null {
             <Text variant="caption">{booked ? t("chat.agreedPrice") : t("chat.currentOffer")}</Text>
             <Text variant="heading">{format.money(offer.price, offer.currency)}</Text>
           </Column>
-          <StatusPill of="offer" status={offer.status} />
+          {tripId ? (
+            <Text variant="label" color="primary">
+              {t("request.seeTrip")}
+            </Text>
+          ) : (
+            <OfferStanding offer={offer} />
+          )}
         </Row>
         <ChevronRight size={20} color={colors.textMuted} />
       </Touchable>
+      <OfferActions offer={offer} compact />
     </Card>
   );
 }

@@ -47,7 +47,9 @@ export function MessageList({ thread, offer, ref }: MessageListProps): ReactElem
       case "move":
         return offer && <OfferMove move={entry.move} offer={offer} />;
       case "unsent":
-        return <UnsentMessage item={entry.item} onOpenPhoto={setOpenPhoto} />;
+        return (
+          <UnsentMessage item={entry.item} canRetry={!thread.readOnly} onOpenPhoto={setOpenPhoto} />
+        );
       case "message":
         return (
           <StoredMessage
@@ -76,7 +78,7 @@ export function MessageList({ thread, offer, ref }: MessageListProps): ReactElem
         tabIndex={0}
         data={entries}
         renderItem={({ item }) => <View style={styles.entry}>{draw(item)}</View>}
-        ListFooterComponent={<ThreadStart messages={messages} booked={thread.booked} />}
+        ListFooterComponent={<ThreadStart messages={messages} thread={thread} />}
         ListFooterComponentStyle={styles.start}
         onEndReached={loadOlder}
         onEndReachedThreshold={1}

@@ -32,7 +32,7 @@ export function StoredMessage({
   const hidesNumber = !booked && (text.includes(HIDDEN_NUMBER) || hasPhoneNumber(text));
   if (!text && !photoUrl) {
     return (
-      <Text variant="small" style={mine && styles.mine}>
+      <Text variant="small" style={[styles.note, mine && styles.mine]}>
         {t("chat.removed")}
       </Text>
     );
@@ -48,7 +48,7 @@ export function StoredMessage({
         onPress={text || !mine ? () => onSelect(message) : undefined}
       />
       {hidesNumber && (
-        <Text variant="caption" style={mine && styles.mine}>
+        <Text variant="caption" style={[styles.note, mine && styles.mine]}>
           {t("chat.numberHidden")}
         </Text>
       )}
@@ -56,4 +56,7 @@ export function StoredMessage({
   );
 }
 
-const styles = StyleSheet.create({ mine: { textAlign: "right" } });
+const styles = StyleSheet.create({
+  note: { maxWidth: "84%", paddingBottom: space.xs },
+  mine: { alignSelf: "flex-end", textAlign: "right" },
+});

@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { radius, space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/hooks/use-now";
+import { useColors } from "@/hooks/use-theme";
 import type { OutboxItem } from "@/store/outbox";
 import { DeliveryMark, deliveryOf } from "./DeliveryMark";
 import { isSameDay } from "./thread-entries";
@@ -27,7 +28,8 @@ interface ThreadRowProps {
 export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, route } = useThreadTitles(thread);
+  const colors = useColors();
+  const { name, topic, icon: TopicIcon, route } = useThreadTitles(thread);
   const { lastMessage, unreadCount, updatedAt } = thread;
   const when = isSameDay(updatedAt, useNow()) ? format.time(updatedAt) : format.dayOf(updatedAt);
 
@@ -35,7 +37,10 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
   const wordless = unsent || lastMessage?.photoUrl ? t("chat.photo") : t("chat.removed");
   const preview = latest ? latest.text || wordless : t("chat.noMessages");
   const mine = unsent ?? (lastMessage?.senderId === thread.other.id ? null : lastMessage);
-  const label = [name, route, preview, when].join(", ");
+  const booked = t("terms.requestStatus.accepted");
+  const label = [name, topic, route, thread.booked && booked, preview, when]
+    .filter(Boolean)
+    .join(", ");
 
   return (
     <Card
@@ -55,9 +60,15 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
             </Text>
             <Text variant="caption">{when}</Text>
           </Row>
-          <Text variant="tag" color="heading" numberOfLines={1}>
-            {route}
-          </Text>
+          <Row gap={space.xs}>
+            <View>
+              <TopicIcon size={14} color={colors.primary} />
+            </View>
+            <Text variant="tag" color="heading" numberOfLines={1} style={styles.fill}>
+              {route}
+            </Text>
+            {thread.booked && <Pill tone="success" label={booked} />}
+          </Row>
           <Row gap={space.xs}>
             {mine && <DeliveryMark delivery={deliveryOf(mine)} />}
             <Text
@@ -67,7 +78,6 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
             >
               {preview}
             </Text>
-            {thread.booked && <Pill tone="success" label={t("terms.requestStatus.accepted")} />}
           </Row>
         </Column>
       </Row>

@@ -15,10 +15,11 @@ import { deliveryOf } from "./DeliveryMark";
 
 interface UnsentMessageProps {
   item: OutboxItem<"message">;
+  canRetry: boolean;
   onOpenPhoto: (photo: OutboxPhoto) => void;
 }
 
-export function UnsentMessage({ item, onOpenPhoto }: UnsentMessageProps): ReactElement {
+export function UnsentMessage({ item, canRetry, onOpenPhoto }: UnsentMessageProps): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const fieldText = useFieldErrorText();
@@ -57,12 +58,14 @@ export function UnsentMessage({ item, onOpenPhoto }: UnsentMessageProps): ReactE
               label={t("common.discard")}
               onPress={askToDiscard}
             />
-            <Button
-              compact
-              variant="secondary"
-              label={t("common.retry")}
-              onPress={() => retry(item.id)}
-            />
+            {canRetry && (
+              <Button
+                compact
+                variant="secondary"
+                label={t("common.retry")}
+                onPress={() => retry(item.id)}
+              />
+            )}
           </Row>
         </>
       )}

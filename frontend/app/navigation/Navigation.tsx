@@ -1,10 +1,11 @@
 import {
-  CommonActions,
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
+import { shallow } from "zustand/shallow";
 import { useColors, useThemeName } from "@/hooks/use-theme";
 import { stageOf, useSession } from "@/store/session";
 import { AccountConnection } from "./AccountConnection";
@@ -27,9 +28,12 @@ export function Navigation(): ReactElement {
 
   useEffect(() => {
     if (!mounted || stage !== "ready" || !destination) return;
-    navigation.dispatch(
-      CommonActions.navigate(destination.name, destination.params, { pop: true }),
-    );
+    const { name, params } = destination;
+    const current = navigation.getCurrentRoute();
+    const isOpen = current?.name === name && shallow(current.params, params);
+    // Pushed, so that whatever the user was in the middle of is still there underneath.
+    const open = name === "Tabs" ? StackActions.popTo : StackActions.push;
+    if (!isOpen) navigation.dispatch(open(name, params));
     useSession.setState({ destination: null });
   }, [navigation, mounted, stage, destination]);
 

@@ -18,7 +18,7 @@ import { Tabs } from "./Tabs";
 const Stack = createNativeStackNavigator();
 
 /** Each stage starts on its first screen. */
-const screensByStage: Record<SessionStage, FlowScreens<RootParams>> = {
+const screensByStage: Record<SessionStage, Partial<FlowScreens<RootParams>>> = {
   signedOut: { ...signInScreens, ...emergencyScreens },
   setup: setupScreens,
   ready: {

@@ -7,7 +7,7 @@ import type { RouteName, ScreenProps } from "./routes";
  * are used (see metro.config.js), so a screen's file runs only when the screen is first opened.
  */
 export type FlowScreens<Params> = {
-  [Name in keyof Params & RouteName]?: {
+  [Name in keyof Params & RouteName]: {
     getComponent: () => ComponentType<ScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
   };
