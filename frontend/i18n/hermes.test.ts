@@ -5,7 +5,6 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
   }
 }
 
-jest.mock("./bundled-words", () => jest.requireActual("@/test/words-from-disk"));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en" }]) }));
 
 async function formatsIn(language) {
