@@ -42,15 +42,7 @@ test("a deleted account is in no table, its photos are gone, and its reviews are
   await other.call("POST /reports", {
     body: { subject: "profile", subjectId: leaver.id, reason: "spam" },
   });
-  await leaver.call("POST /empty-vehicles", {
-    body: {
-      vehicleType: "van",
-      origin: PINS.sibiu,
-      destination: PINS.iasi,
-      date: server.day(2),
-      capacity: "1 t",
-    },
-  });
+  await leaver.postTruck();
 
   const home = { ...PINS.cluj, address: "Strada Plecării 7" };
   const open = await leaver.post({ pickup: home, photos: [await leaver.upload()] });

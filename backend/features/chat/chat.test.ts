@@ -163,15 +163,7 @@ test("a thread about an empty vehicle outlives the post", async () => {
     server.customer(),
     server.carrier(),
   ]);
-  const vehicle = await carrier.call("POST /empty-vehicles", {
-    body: {
-      vehicleType: "van",
-      origin: PINS.sibiu,
-      destination: PINS.iasi,
-      date: server.day(2),
-      capacity: "1 t",
-    },
-  });
+  const vehicle = await carrier.postTruck({ origin: PINS.sibiu, destination: PINS.iasi });
   const threadId = threadIdOf(vehicle.id, customer.id);
   await say(await customer.connect(), threadId, "Mai aveți loc?");
   await carrier.call("DELETE /empty-vehicles/:id", { params: vehicle });

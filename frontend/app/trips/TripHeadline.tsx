@@ -6,13 +6,12 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ReviewRow } from "@/components/ReviewRow";
+import { RingedHeading } from "@/components/RingedHeading";
 import { Banner } from "@/components/ui/Banner";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
-import { RingedIcon } from "@/components/ui/RingedIcon";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { space } from "@/constants/theme";
 import { useRequest } from "@/hooks/requests";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/hooks/use-now";
@@ -29,20 +28,6 @@ function ReopenedNote({ trip }: TripHeadlineProps): ReactElement | null {
   return request?.status === "open" ? (
     <Banner tone="success" message={t("trips.reopened")} />
   ) : null;
-}
-
-function GoodNews({ title, message }: { title: string; message: string }): ReactElement {
-  return (
-    <Column gap={space.xs}>
-      <RingedIcon icon={Check} size={104} />
-      <Text role="heading" variant="title" center>
-        {title}
-      </Text>
-      <Text color="textMuted" center>
-        {message}
-      </Text>
-    </Column>
-  );
 }
 
 /** What matters most just now: that it is booked, when help comes, or how the trip ended. */
@@ -82,7 +67,9 @@ export function TripHeadline({ trip }: TripHeadlineProps): ReactElement | null {
   }
   if (status === "delivered") {
     return (
-      <GoodNews
+      <RingedHeading
+        icon={Check}
+        size={104}
         title={statusName(status)}
         message={t("trips.review.question", { name: otherName })}
       />
@@ -103,5 +90,12 @@ export function TripHeadline({ trip }: TripHeadlineProps): ReactElement | null {
     );
   }
   if (status !== "accepted" || trip.side === "carrier") return null;
-  return <GoodNews title={t("terms.requestStatus.accepted")} message={t("trips.booked")} />;
+  return (
+    <RingedHeading
+      icon={Check}
+      size={104}
+      title={t("terms.requestStatus.accepted")}
+      message={t("trips.booked")}
+    />
+  );
 }

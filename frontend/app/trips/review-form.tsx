@@ -8,18 +8,15 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { WaitingPage } from "@/app/carrier/WaitingPage";
 import type { ScreenProps } from "@/app/navigation/routes";
+import { RingedHeading } from "@/components/RingedHeading";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { ErrorBanner } from "@/components/ui/ErrorBanner";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Page } from "@/components/ui/Page";
-import { RingedIcon } from "@/components/ui/RingedIcon";
 import { StarInput } from "@/components/ui/StarInput";
-import { Text } from "@/components/ui/Text";
 import { Ticket } from "@/components/ui/Ticket";
 import { TicketTear } from "@/components/ui/TicketTear";
 import { showToast } from "@/components/ui/Toasts";
-import { space } from "@/constants/theme";
 import { useSaveReview } from "@/hooks/reviews";
 import { useTrip } from "@/hooks/trips";
 import { useFormSaving } from "@/hooks/use-form-saving";
@@ -77,15 +74,13 @@ function TripReview({ trip }: TripReviewProps): ReactElement {
         </>
       }
     >
-      <Column gap={space.xs}>
-        <RingedIcon icon={Star} size={88} />
-        <Text role="heading" variant="heading" center>
-          {t("trips.review.question", { name: otherName })}
-        </Text>
-        <Text variant="small" center>
-          {t("trips.review.editableUntil", { when: format.moment(lastEdit.toISOString()) })}
-        </Text>
-      </Column>
+      <RingedHeading
+        icon={Star}
+        size={88}
+        variant="heading"
+        title={t("trips.review.question", { name: otherName })}
+        message={t("trips.review.editableUntil", { when: format.moment(lastEdit.toISOString()) })}
+      />
       <Ticket>
         {overall}
         <TicketTear />
