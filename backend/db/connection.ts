@@ -10,7 +10,7 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openPool(url: string, size: number, log: Logger): pg.Pool {
+export function openPool(url: string, size: number, log: Logger, extra: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
@@ -18,7 +18,10 @@ export function openPool(url: string, size: number, log: Logger): pg.Pool {
     keepAlive: true,
     // A host that vanishes in mid-transaction would otherwise keep its rows locked for hours.
     idle_in_transaction_session_timeout: 60_000,
+    // A new connection has to prepare its statements again.
+    idleTimeoutMillis: 600_000,
     types,
+    ...extra,
   });
   // Without these listeners a dropped connection, idle or in use, would end the process.
   const onError = (error: Error): void => log.warn({ err: error }, "database connection lost");

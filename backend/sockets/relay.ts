@@ -13,12 +13,14 @@ export class Relay extends EventEmitter<{ listening: [] }> {
   // One connection listens and one sends: with more, events would overtake each other.
   private readonly listener: pg.Pool;
   private readonly sender: pg.Pool;
+  private line?: Promise<pg.PoolClient>;
+  private unanswered = 0;
 
   constructor(databaseUrl: string, log: Logger) {
     super();
     this.listener = openPool(databaseUrl, 1, log);
-    this.sender = openPool(databaseUrl, 1, log);
-    const pool = { connect: () => this.lendListener(), query: this.sender.query.bind(this.sender) };
+    this.sender = openPool(databaseUrl, 1, log, { pipeline: true });
+    const pool = { connect: () => this.lendListener(), query: this.send.bind(this) };
     this.adapter = createAdapter(pool as pg.Pool, {
       errorHandler: (err) => log.warn({ err }, "could not relay a socket event"),
     });
@@ -26,8 +28,23 @@ export class Relay extends EventEmitter<{ listening: [] }> {
 
   async close(): Promise<void> {
     // A pool that is ending drops its queue, so wait behind the events that are still in it.
-    await this.sender.query("select").catch(() => undefined);
+    await this.send("select").catch(() => undefined);
     await Promise.all([this.listener.end(), this.sender.end()]);
+  }
+
+  /** Events share the connection while any is under way, so none waits out another's round trip. */
+  private async send(statement: string, values?: unknown[]): Promise<pg.QueryResult> {
+    let client: pg.PoolClient | undefined;
+    this.unanswered++;
+    try {
+      client = await (this.line ??= this.sender.connect());
+      return await client.query(statement, values);
+    } finally {
+      if (--this.unanswered === 0) {
+        this.line = undefined;
+        client?.release();
+      }
+    }
   }
 
   /** The adapter never gives a broken connection back, which would leave it none to reconnect on. */

@@ -1,4 +1,6 @@
+import { Refusal } from "@incotro/domain/errors";
 import type { FastifyInstance } from "fastify";
+import pLimit from "p-limit";
 
 import type { Context } from "../context";
 import type { Feature, SocketHandler } from "../feature";
@@ -6,6 +8,8 @@ import { admit } from "../features/auth/sessions";
 import { toRefusal } from "../http/errors";
 import type { Throttle } from "../throttle";
 import type { SocketServer } from "./hub";
+
+const MOST_WAITING_EVENTS = 500;
 
 export function serveSockets(
   io: SocketServer,
@@ -47,12 +51,16 @@ export function serveSockets(
 
   io.on("connection", (socket) => {
     void socket.join([socket.data.userId, socket.data.sessionId]);
+    // One event at a time, so that messages sent without waiting are stored in their order.
+    const inTurn = pLimit(1);
     for (const [event, handler] of handlers) {
-      socket.on(event, (...sent) => {
+      socket.on(event, async (...sent) => {
+        const result =
+          inTurn.pendingCount < MOST_WAITING_EVENTS
+            ? await inTurn(() => answer(handler, socket.handshake.auth.token, sent[0]))
+            : new Refusal("too_many_requests").toBody();
         const acknowledge = sent.at(-1);
-        void answer(handler, socket.handshake.auth.token, sent[0]).then((result) => {
-          if (typeof acknowledge === "function") (acknowledge as (result: unknown) => void)(result);
-        });
+        if (typeof acknowledge === "function") (acknowledge as (result: unknown) => void)(result);
       });
     }
   });
