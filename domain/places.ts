@@ -25,8 +25,8 @@ export const placeSchema = pointSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-const EARTH_RADIUS_KM = 6371.0088;
-const RADIANS = Math.PI / 180;
+export const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS = Math.PI / 180;
 
 export function straightLineKm(from: Point, to: Point): number {
   const haversine =

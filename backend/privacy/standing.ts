@@ -3,8 +3,9 @@ import { sql, type Expression, type RawBuilder } from "kysely";
 /** A user's id, as a value or as a column. */
 type UserId = string | Expression<unknown>;
 
+/** Not an EXISTS, which in a list PostgreSQL answers by first reading every carrier. */
 export function isVerifiedCarrier(user: UserId): RawBuilder<boolean> {
-  return sql`exists (select from carriers c where c.user_id = ${user} and c.verification = 'verified')`;
+  return sql`((select c.verification = 'verified' from carriers c where c.user_id = ${user}) is true)`;
 }
 
 /** Whether either has blocked the other. In a list, give the viewer first: their blocks are then read once. */

@@ -23,6 +23,7 @@ export const accounts = /* sql */ `
     created_at timestamptz not null
   );
   create index on sessions (user_id);
+  create index on sessions (user_id) include (id) where push_token is not null;
 
   create table email_codes (
     email_hash text primary key,

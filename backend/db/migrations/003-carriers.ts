@@ -33,8 +33,9 @@ export const carriers = /* sql */ `
     vehicle_type text not null,
     origin jsonb not null,
     destination jsonb not null,
-    origin_pin point not null,
-    destination_pin point not null,
+    origin_x float not null, origin_y float not null, origin_z float not null,
+    destination_x float not null, destination_y float not null, destination_z float not null,
+    reach box not null,
     most_detour_km double precision not null,
     date date not null,
     day_number integer generated always as (day_number(date)) stored,
@@ -46,4 +47,9 @@ export const carriers = /* sql */ `
   );
   create index on empty_vehicles (carrier_id);
   create index on empty_vehicles (day_number, seq) where deleted_at is null;
+  create index on empty_vehicles ((origin->>'county'), day_number, seq);
+  create index on empty_vehicles ((origin->>'country'), day_number, seq);
+  create index on empty_vehicles ((destination->>'county'), day_number, seq);
+  create index on empty_vehicles ((destination->>'country'), day_number, seq);
+  create index on empty_vehicles using gist (daterange(date, date, '[]'), reach);
 `;

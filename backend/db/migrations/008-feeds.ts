@@ -19,28 +19,22 @@ export const feeds = /* sql */ `
   );
   alter table request_alerts alter carrier_ids set storage external;
 
-  -- Each open request that has a drop-off, with its pins rounded as strangers see them.
+  -- Each open request that has a drop-off. Its ends are unit vectors, which make distances cheap.
   create table load_ways (
     request_id uuid primary key references requests on delete cascade,
     seq bigint not null,
     customer_id uuid not null,
-    pickup_pin point not null,
-    dropoff_pin point not null,
-    days daterange not null,
-    expires_at timestamptz not null
+    expires_at timestamptz not null,
+    pickup_x float not null, pickup_y float not null, pickup_z float not null,
+    dropoff_x float not null, dropoff_y float not null, dropoff_z float not null,
+    span box not null,
+    days daterange not null
   ) with (autovacuum_vacuum_scale_factor = 0.02);
-  create index on load_ways using gist (days, pickup_pin, dropoff_pin);
+  create index on load_ways using gist (days, span);
 
   create table invitations (
     request_id uuid not null references requests on delete cascade,
     carrier_id uuid not null references users,
     primary key (request_id, carrier_id)
   );
-
-  create function straight_line_km(a point, b point) returns double precision
-  language sql immutable parallel safe
-  return 2 * 6371.0088 * asin(sqrt(
-    sin(radians(b[1] - a[1]) / 2) ^ 2
-    + cos(radians(a[1])) * cos(radians(b[1])) * sin(radians(b[0] - a[0]) / 2) ^ 2
-  ));
 `;

@@ -10,8 +10,14 @@ import type { ColumnType, Generated, GeneratedAlways, Selectable } from "kysely"
 
 import type { Json } from "./columns";
 
-/** A `point` of longitude and latitude, written as text and used only inside SQL. */
-export type Pin = ColumnType<unknown, string, string>;
+/** A place as a unit vector. */
+export type WayEnd<Name extends string> = Record<`${Name}_${"x" | "y" | "z"}`, number>;
+
+export interface VehicleWay extends WayEnd<"origin" | "destination"> {
+  most_detour_km: number;
+  /** A box of longitude and latitude around every load that could fit. */
+  reach: string;
+}
 
 export interface CarrierTables {
   carriers: {
@@ -32,16 +38,13 @@ export interface CarrierTables {
     vehicle_types: Generated<VehicleType[]>;
   };
   tax_registry_turn: { next_call_at: Date };
-  empty_vehicles: {
+  empty_vehicles: VehicleWay & {
     id: Generated<string>;
     seq: GeneratedAlways<number>;
     carrier_id: string;
     vehicle_type: VehicleType;
     origin: Json<Place>;
     destination: Json<Place>;
-    origin_pin: Pin;
-    destination_pin: Pin;
-    most_detour_km: number;
     date: string;
     /** The date as a whole number, for cursors. */
     day_number: GeneratedAlways<number>;

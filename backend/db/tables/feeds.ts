@@ -1,7 +1,7 @@
 import type { RequestType } from "@incotro/domain/cargo";
 import type { CountyCode } from "@incotro/domain/regions";
 
-import type { Pin } from "./carriers";
+import type { WayEnd } from "./carriers";
 
 /** Copied from an open request, so that lists are chosen without reading it. */
 interface Listing {
@@ -14,6 +14,6 @@ interface Listing {
 export interface FeedTables {
   feed_entries: Listing & { key: string; type: RequestType; county: CountyCode | null };
   request_alerts: { request_id: string; carrier_ids: string[] };
-  load_ways: Listing & { pickup_pin: Pin; dropoff_pin: Pin; days: string };
+  load_ways: Listing & WayEnd<"pickup" | "dropoff"> & { span: string; days: string };
   invitations: { request_id: string; carrier_id: string };
 }

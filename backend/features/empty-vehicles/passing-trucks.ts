@@ -23,18 +23,24 @@ export async function listPassingTrucks(
     .executeTakeFirstOrThrow(notFound);
   if (request.customer_id !== customerId) throw new Refusal("forbidden");
 
-  const passing = vehiclesPassing(scope, requestId)
+  // Sorted first, so that only the carriers of one page are looked up.
+  const nearestFirst = vehiclesPassing(scope, requestId)
     .selectAll("empty_vehicles")
+    .select(detourKm.as("detour_km"))
+    .orderBy("detour_km")
+    .orderBy("empty_vehicles.seq");
+  const passing = scope.db
+    .selectFrom(nearestFirst.as("empty_vehicles"))
+    .selectAll()
     .select([
       ownerCard,
-      detourKm.as("detour_km"),
-      sql<boolean>`carrier_id in (select carrier_id from invitations where request_id = ${requestId})`.as(
-        "invited",
-      ),
+      sql<boolean>`carrier_id in (
+        select carrier_id from invitations where request_id = ${requestId}
+      )`.as("invited"),
     ])
     .where("carrier_id", "!=", customerId)
     .where(isShownTo(customerId));
-  const order = { by: [detourKm, "empty_vehicles.seq"], direction: "asc" } as const;
+  const order = { by: ["detour_km", "seq"], direction: "asc" } as const;
   return toPage(await seek(passing, order, cursor).execute(), (row) => ({
     ...vehicleView(scope, customerId, row),
     detourKm: row.detour_km,

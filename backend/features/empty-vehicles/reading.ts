@@ -80,7 +80,9 @@ export async function listVehicles(
 ): Promise<Page<EmptyVehicle>> {
   const areOwn = carrierId === viewerId;
   let vehicles = selectVehicles(scope, viewerId);
-  if (!areOwn) vehicles = vehicles.where(isPosted(scope));
+  // The bound on the day only tells the index where to start.
+  const yesterday = sql<number>`(select day_number(${scope.now()}::date) - 1)`;
+  if (!areOwn) vehicles = vehicles.where(isPosted(scope)).where("day_number", ">=", yesterday);
   if (carrierId) vehicles = vehicles.where("carrier_id", "=", carrierId);
   if (origin) vehicles = vehicles.where(liesIn("origin", origin));
   if (destination) vehicles = vehicles.where(liesIn("destination", destination));

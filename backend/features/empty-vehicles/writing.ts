@@ -1,12 +1,10 @@
 import { dayAt, endOfDay, plannedDayError } from "@incotro/domain/days";
-import { mostDetourKm } from "@incotro/domain/detour";
 import type {
   EmptyVehicle,
   EmptyVehicleChanges,
   NewEmptyVehicle,
 } from "@incotro/domain/empty-vehicles";
 import { Refusal } from "@incotro/domain/errors";
-import { approximate } from "@incotro/domain/places";
 import type { Insertable } from "kysely";
 
 import type { Context, Scope, Transaction } from "../../context";
@@ -15,7 +13,7 @@ import { isVerifiedCarrier } from "../../privacy/standing";
 import { notFound } from "../../refusals";
 import { resolvePlace } from "../places/resolve-place";
 import { readVehicle } from "./reading";
-import { pinOf } from "./ways";
+import { vehicleWay } from "./ways";
 
 type PostColumns = Omit<Insertable<CarrierTables["empty_vehicles"]>, "carrier_id" | "created_at">;
 
@@ -36,9 +34,7 @@ export function settlePost(post: NewEmptyVehicle, now: Date): PostColumns {
     vehicle_type: post.vehicleType,
     origin: JSON.stringify(origin),
     destination: JSON.stringify(destination),
-    origin_pin: pinOf(origin),
-    destination_pin: pinOf(destination),
-    most_detour_km: mostDetourKm(approximate(origin), approximate(destination)),
+    ...vehicleWay(origin, destination),
     date: post.date,
     capacity: post.capacity,
     note: post.note,

@@ -29,11 +29,15 @@ export interface NoticeDraft {
 interface Audience {
   locale: Language;
   user_ids: string[];
-  push_sessions: string[] | null;
+  push_sessions: string[];
   mailed_ids: string[] | null;
   seq: number;
   actor_name: string | null;
 }
+
+const REPLACE_THREAD_NOTICE = sql`
+  on conflict (thread_id, user_id) where thread_id is not null do update
+  set (id, seq, facts, created_at, read_at) = (excluded.id, excluded.seq, excluded.facts, excluded.created_at, null)`;
 
 /**
  * Stores a notice for each receiver who wants it, in one statement however many they are, then
@@ -58,33 +62,33 @@ export async function notify(tx: Transaction, draft: NoticeDraft): Promise<void>
     read_at: null,
   };
 
+  // The sub-select hides how many the ids are, or PostgreSQL would plan each call anew.
   const { rows: audiences } = await sql<Audience>`
-    with stored as (
-      insert into notices (user_id, seq, mail_lane, ${sql.raw(Object.keys(shared).join())})
-      select id, (select nextval('notice_order')), case when id = any(${mailTo}) then ${lane} end,
-             ${sql.join(Object.values(shared))}
+    with receivers as (
+      select id, locale, case when id = any(${mailTo}) then ${lane} end as mail_lane
       from users
-      where id = any(${to}) and deleted_at is null and suspended_at is null
+      where id = any((select ${to}::uuid[])::uuid[]) and deleted_at is null and suspended_at is null
         and ${toggle ? sql.ref(`notify_${toggle}`) : sql.lit(true)}
-      on conflict (thread_id, user_id) where thread_id is not null do update
-        set (id, seq, facts, created_at, read_at) = (excluded.id, excluded.seq, excluded.facts, excluded.created_at, null)
-      returning user_id, seq, mail_lane
+    ), turn as (
+      select nextval('notice_order')
+    ), stored as (
+      insert into notices (user_id, seq, mail_lane, ${sql.raw(Object.keys(shared).join())})
+      select id, (table turn), mail_lane, ${sql.join(Object.values(shared))} from receivers
+      ${draft.threadId ? REPLACE_THREAD_NOTICE : sql``}
     )
-    select users.locale, stored.seq,
-           array_agg(distinct users.id) as user_ids,
-           array_agg(sessions.id) filter (where sessions.id is not null) as push_sessions,
-           array_agg(distinct users.id) filter (where mail_lane is not null) as mailed_ids,
+    select locale, to_json(user_ids) as user_ids, mailed_ids, (table turn) as seq,
+           array(select id from sessions where user_id = any(user_ids) and push_token is not null) as push_sessions,
            ${knownName(sql.val(shared.actor_id), sql.val(actor?.side === "carrier"))} as actor_name
-    from stored
-    join users on users.id = stored.user_id
-    left join sessions on sessions.user_id = users.id and push_token is not null
-    group by users.locale, stored.seq
+    from (
+      select locale, array_agg(id) as user_ids, array_agg(id) filter (where mail_lane is not null) as mailed_ids
+      from receivers group by locale
+    ) audience
   `.execute(tx.db);
 
   for (const { locale, user_ids, push_sessions, mailed_ids, seq, actor_name } of audiences) {
     const notice = noticeView({ ...shared, actor_name }, locale);
     tx.afterCommit((live) => live.emit(user_ids, "notification:new", notice));
-    await queuePushes(tx, seq, push_sessions ?? []);
+    await queuePushes(tx, seq, push_sessions);
     for (const userId of mailed_ids ?? []) await queueMail(tx, { userId, lane });
   }
 }

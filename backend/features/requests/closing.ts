@@ -45,6 +45,8 @@ async function expireBatch(tx: Transaction): Promise<number> {
     .selectAll()
     .where("status", "=", "open")
     .where("expires_at", "<=", tx.now())
+    // Without an order, PostgreSQL expects early finds and reads the whole table for them.
+    .orderBy("expires_at")
     .limit(EXPIRY_BATCH)
     .forNoKeyUpdate()
     .skipLocked()
