@@ -5,14 +5,14 @@ import { nextStep } from "@incotro/domain/trip-rules";
 import { io } from "socket.io-client";
 
 import { clientFor } from "./client";
-import { DETAILS, PINS, plainJpeg, taxIdNumbered } from "./samples";
+import { DETAILS, photoForm, PINS, plainJpeg, taxIdNumbered } from "./samples";
 
 /**
  * Makes people who act through the public API of the server at `url`.
  * `mails` is what that server has sent, and `companies` what its tax registry knows.
  */
 export function castFor({ url, mails, companies, now = () => new Date() }) {
-  const anonymous = clientFor(url);
+  const anonymous = actor({});
   const sockets = [];
   let people = 0;
 
@@ -78,17 +78,12 @@ export function castFor({ url, mails, companies, now = () => new Date() }) {
           },
         }),
       async upload(bytes?) {
-        const body = new FormData();
-        body.set(
-          "file",
-          new Blob([bytes ?? (await plainJpeg())], { type: "image/jpeg" }),
-          "photo.jpg",
-        );
+        const body = photoForm(bytes ?? (await plainJpeg()));
         return (await call("POST /media", { body })).url;
       },
       /** A connected socket. `heard(event)` gives the payloads of that event so far. */
-      async connect() {
-        const socket = io(url, { auth: { token }, transports: ["websocket"], forceNew: true });
+      async connect(to = url) {
+        const socket = io(to, { auth: { token }, transports: ["websocket"], forceNew: true });
         const frames = [];
         sockets.push(socket.onAny((event, payload) => frames.push({ event, payload })));
         await new Promise((resolve, reject) =>

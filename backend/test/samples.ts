@@ -20,7 +20,7 @@ export const DETAILS = {
 };
 
 /** A tax ID with a right check digit, different for each number. */
-export function taxIdNumbered(number) {
+export function taxIdNumbered(number: number) {
   return [..."0123456789"].map((digit) => `${3_000_000 + number}${digit}`).find(readTaxId);
 }
 
@@ -28,4 +28,10 @@ export function plainJpeg(background = "green") {
   return sharp({ create: { width: 640, height: 480, channels: 3, background } })
     .jpeg()
     .toBuffer();
+}
+
+export function photoForm(bytes: Uint8Array) {
+  const form = new FormData();
+  form.set("file", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
+  return form;
 }
