@@ -1,11 +1,26 @@
+import { readdirSync } from "node:fs";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.{test,spec}.{ts,tsx}", "**/test/**"];
 
+/** A server feature may import only those listed before it, so they form no circle. */
+const FEATURE_ORDER =
+  "media places accounts auth requests offers reviews empty-vehicles feeds".split(" ");
+
+const featureZones = readdirSync(`${import.meta.dirname}/backend/features`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => ({
+    target: `backend/features/${name}`,
+    from: "backend/features",
+    except: [name, ...FEATURE_ORDER.slice(0, [...FEATURE_ORDER, name].indexOf(name))],
+    message: "Listen to an event, or put that feature before this one in FEATURE_ORDER.",
+  }));
+
 /** Which folder may not import which. docs/architecture.md draws the same picture. */
 const forbiddenImports = [
+  ...featureZones,
   {
     target: "domain",
     from: ["locales", "frontend", "backend", "dev"],

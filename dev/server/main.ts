@@ -1,4 +1,6 @@
 // The dev entry: the real server, with stand-ins handed in.
+import { setTimeout } from "node:timers/promises";
+
 import { startServer } from "@incotro/backend/server";
 
 import { serveDevPage } from "./dev-page";
@@ -13,8 +15,10 @@ await startServer({
   extend: (app, ctx) => serveDevPage(app, ctx, standIns),
 });
 
+while (!(await fetch(new URL("status", appUrl)).catch(() => false))) await setTimeout(250);
+
 console.log(`
-Incotro is running. Ctrl-C stops it.
+Incotro is running. The app's first load takes a minute. Ctrl-C stops it all.
 
   Start here   ${settings.PUBLIC_URL}/dev   one click signs you in as a sample customer or carrier
   The app      ${appUrl.origin}       or sign in with any address: its code is printed here

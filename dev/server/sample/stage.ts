@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { clientFor } from "@incotro/backend/test/client";
+import { photoForm } from "@incotro/backend/test/samples";
 import type { Cargo } from "@incotro/domain/cargo";
 import { addDays, dayAt, HOME_TIME_ZONE } from "@incotro/domain/days";
 import type { ErrorBody } from "@incotro/domain/errors";
@@ -123,12 +124,7 @@ export class Actor {
   private upload(pictures: PictureName[] = []): Promise<string[]> {
     return Promise.all(
       pictures.map(async (name) => {
-        const body = new FormData();
-        body.set(
-          "file",
-          new Blob([await drawPicture(name)], { type: "image/jpeg" }),
-          `${name}.jpg`,
-        );
+        const body = photoForm(await drawPicture(name));
         return (await this.call("POST /media", { body })).url;
       }),
     );
