@@ -1,12 +1,11 @@
+import { isLiveOffer } from "@incotro/domain/negotiation";
 import type { Offer } from "@incotro/domain/offers";
 import { useNavigation } from "@react-navigation/native";
 import Building2 from "lucide-react-native/icons/building-2";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isLiveOffer } from "@incotro/domain/negotiation";
 import type { ScreenProps } from "@/app/navigation/routes";
-import { StatusPill } from "@/components/StatusPill";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
@@ -20,7 +19,7 @@ import { useFormat } from "@/hooks/use-format";
 import { OfferActions } from "./OfferActions";
 import { OfferCard } from "./OfferCard";
 import { OfferHistory } from "./OfferHistory";
-import { TurnBanner } from "./TurnBanner";
+import { OfferState } from "./OfferState";
 
 interface OfferBodyProps {
   offer: Offer;
@@ -34,9 +33,8 @@ function OfferBody({ offer }: OfferBodyProps): ReactElement {
   return (
     <>
       <Column>
-        <StatusPill of="offer" status={offer.status} wide />
+        <OfferState offer={offer} />
         <OfferCard offer={offer} />
-        <TurnBanner offer={offer} />
       </Column>
       <OfferHistory offer={offer} />
       <ListGroup>
