@@ -8,7 +8,8 @@ import { afterAll, describe, expect, it } from "vitest";
 import { diskStorage } from "./disk-storage";
 import { s3Storage } from "./s3-storage";
 
-const { TEST_S3_URL, TEST_S3_REGION = "us-east-1" } = process.env;
+const TEST_S3_URL = process.env.TEST_S3_URL;
+const TEST_S3_REGION = process.env.TEST_S3_REGION ?? "us-east-1";
 
 function behavesAsStorage(open) {
   it("gives another process the same bytes, until they are removed", async () => {

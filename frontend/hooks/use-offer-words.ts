@@ -13,6 +13,7 @@ interface OfferWords {
 export function useOfferWords(offer: Offer): OfferWords {
   const { t } = useTranslation();
   const format = useFormat();
+  const unbrokenDay = (day: string): string => format.day(day).replaceAll(" ", "\u00A0");
   return {
     carrier: offer.carrier.companyName ?? offer.carrier.displayName ?? t("common.formerUser"),
     price: format.money(offer.price, offer.currency),
@@ -20,8 +21,8 @@ export function useOfferWords(offer: Offer): OfferWords {
     timing:
       offer.etaMinutes === null
         ? t("offers.timing", {
-            pickup: format.day(offer.pickupDate),
-            delivery: format.day(offer.deliveryDate),
+            pickup: unbrokenDay(offer.pickupDate),
+            delivery: unbrokenDay(offer.deliveryDate),
           })
         : t("offers.arrivesIn", { minutes: offer.etaMinutes }),
   };

@@ -24,39 +24,45 @@ export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
   const styles = useStyles();
   const words = useOfferWords(offer);
   const { carrier } = offer;
+  const hasMoved = offer.status !== "pending" || offer.stage !== "customer_turn";
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row>
         <Avatar name={words.carrier} size={44} />
-        <Column grow gap={2}>
+        <Column grow gap={space.xs}>
           <Text variant="strong" numberOfLines={2}>
             {words.carrier}
           </Text>
-          <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
+          <Row wrap gap={6}>
+            {carrier.verified && <VerifiedBadge />}
+            <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
+          </Row>
         </Column>
       </Row>
       <Column gap={2}>
+        {offer.history.at(-1)?.by === "customer" && (
+          <Text variant="overline">{t("offers.priceOf.you")}</Text>
+        )}
         <Row wrap gap={space.sm} style={styles.amounts}>
           <Text variant="title">{words.price}</Text>
           <Text variant="small">{words.converted}</Text>
         </Row>
         <Text variant="small">{words.timing}</Text>
       </Column>
-      <Row wrap gap={6} style={styles.marks}>
-        {offer.bestBy.map((sort) => (
-          <Pill key={sort} tone="brand" label={t(`offers.best.${sort}`)} />
-        ))}
-        {carrier.verified && <VerifiedBadge />}
-        {(offer.status !== "pending" || offer.stage !== "customer_turn") && (
-          <OfferStanding offer={offer} />
-        )}
-      </Row>
+      {(hasMoved || offer.bestBy.length > 0) && (
+        <Row wrap gap={6} style={styles.marks}>
+          {offer.bestBy.map((sort) => (
+            <Pill key={sort} tone="brand" label={t(`offers.best.${sort}`)} />
+          ))}
+          {hasMoved && <OfferStanding offer={offer} />}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: space.md, padding: space.lg },
-  amounts: { alignItems: "baseline" },
+  amounts: { alignItems: "baseline", rowGap: 0 },
   marks: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.inset },
 }));
