@@ -40,9 +40,10 @@ const ROUND_SIDE = raw`[1-9]\d{0,2}[05]`;
 
 const CERTAIN_FIGURE = anyOf(
   raw`${STARTS}(?<!\d{3}-)${DAY}-${MONTH}-${YEAR}${ENDS}`,
-  raw`${STARTS}${DAY}[./]${MONTH}[./](?:${YEAR}|[23]\d)${ENDS}`,
+  raw`${STARTS}${DAY}[./]${MONTH}[./]${YEAR}${ENDS}`,
   raw`${STARTS}${YEAR}[./-]${MONTH}[./-]${DAY}${ENDS}`,
-  raw`${STARTS}${DAY}\.(?:0[1-9]|1[0-2])${ENDS}`,
+  // Short dates, unless they follow a dialling prefix as in "0744 12.03.25".
+  raw`${STARTS}(?<!\b(?:0\d{3}|7[2-9]\d) )${DAY}(?:[./]${MONTH}[./][23]\d|\.0[1-9]|\.1[0-2])${ENDS}`,
   raw`${STARTS}${HOUR}:[0-5]\d${ENDS}`,
   raw`${STARTS_ALONE}${ROUND_TIME} ?[-–] ?${ROUND_TIME}(?![ .-]?\d)`,
   raw`${STARTS}[3-7]\d\.\d{3,15}\D{1,8}\d\d?\.\d{3,15}${ENDS}`,
@@ -79,6 +80,8 @@ const DIGIT_WORD =
 
 const LONG_RUN = anyOf(
   raw`\+?\d(?:(?![,;.] )${MARK}{0,3}\d){8,}`,
+  // A Romanian mobile number with words between its parts, or spelled out.
+  raw`\b07[2-9]\d(?:[^\d${KEPT}]{1,12}\d{3}){2}(?!\d)`,
   raw`zero(?:${MARK}{0,3}(?:\d|${DIGIT_WORD})){8,}`,
 );
 
@@ -93,7 +96,7 @@ const STEPS = [
 const UNUSUAL_DIGITS = raw`[\u0660-\u0669\u06F0-\u06F9\u2460-\u2468\u24EA\uFF10-\uFF19]|\uD835[\uDFCE-\uDFFF]`;
 const UNUSUAL_DIGIT = anyOf(UNUSUAL_DIGITS);
 const LETTER_FOR_ZERO = anyOf(raw`(?<![a-z])o(?=\d)`, raw`(?<=\d)o(?![a-np-z])`);
-const WORTH_READING = new RegExp(raw`\d(?:\D{0,5}\d){6}|zero|${UNUSUAL_DIGITS}`, "i");
+const WORTH_READING = new RegExp(raw`\d(?:\D{0,5}\d){6}|07\d\d|zero|${UNUSUAL_DIGITS}`, "i");
 
 function plainDigit(digit: string): string {
   // In Latin and Arabic script alike, a digit's value is the last four bits of its code.
