@@ -124,7 +124,7 @@ test("a profile can be reported, and its owner blocked and unblocked", async ({
   await tap(page, t("safety.send"));
   await page.getByRole("button", { name: t("safety.sent") }).click();
   expect(await server.ctx.db.selectFrom("reports").selectAll().execute()).toMatchObject([
-    { subjectId: carrier.id, reason: "fraud" },
+    { subject_id: carrier.id, reason: "fraud" },
   ]);
 
   await tap(page, t("safety.menu"));

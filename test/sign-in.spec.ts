@@ -94,6 +94,7 @@ test("a passkey signs in with no e-mail typed, until it is removed", async ({
   await tap(page, t("account.signOut.action"));
 
   await tap(page, t("signIn.welcome.passkey"));
+  await tap(page, t("common.continue"));
   await accountTab.click();
   await expect(page.getByText("ioana@example.com")).toBeVisible();
 
