@@ -89,6 +89,16 @@ export function createOutlineMap(frame: HTMLElement, interactive: boolean): Outl
     townMarks(map, ends).forEach((town) => names.addLayer(town));
   });
 
+  function frameRoute(): void {
+    if (ends.length === 0) return;
+    map.fitBounds(L.latLngBounds(ends), {
+      padding: [56, 36],
+      maxZoom: CLOSEST_USEFUL_ZOOM - 1,
+      animate: false,
+    });
+  }
+  map.on("resize", frameRoute);
+
   return {
     goTo: ({ centre, zoom }) => void map.setView(centre, Math.min(zoom, CLOSEST_USEFUL_ZOOM)),
     onSettle(listener) {
@@ -100,11 +110,7 @@ export function createOutlineMap(frame: HTMLElement, interactive: boolean): Outl
     showRoute({ from, to }) {
       ends = to ? [from, to] : [from];
       route.clearLayers();
-      map.fitBounds(L.latLngBounds(ends), {
-        padding: [56, 36],
-        maxZoom: CLOSEST_USEFUL_ZOOM - 1,
-        animate: false,
-      });
+      frameRoute();
       route.addLayer(L.polyline(ends, { className: "route", interactive: false }));
       for (const end of ends) {
         route.addLayer(mark(end, end === ends.at(-1) ? "end" : "end start", townUnder(end)));
