@@ -39,6 +39,7 @@ onChanged("offer", refreshOffer);
 export function useOffers(requestId: string, sort: OfferSort): PagedQuery<Offer> {
   return usePagedList({
     queryKey: [...offerKeys.onRequest(requestId), sort],
+    keepPrevious: true,
     fetchPage: (cursor) => api("GET /offers", { query: { requestId, sort, cursor } }),
   });
 }
