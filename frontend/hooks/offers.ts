@@ -37,11 +37,13 @@ function refreshDeals(): void {
 onChanged("offer", refreshOffer);
 
 export function useOffers(requestId: string, sort: OfferSort): PagedQuery<Offer> {
-  return usePagedList({
+  const offers = usePagedList({
     queryKey: [...offerKeys.onRequest(requestId), sort],
     keepPrevious: true,
     fetchPage: (cursor) => api("GET /offers", { query: { requestId, sort, cursor } }),
   });
+  // The rows kept while loading may be from another sort, but never from another request.
+  return { ...offers, items: offers.items.filter((offer) => offer.requestId === requestId) };
 }
 
 export function useMyOffers(): PagedQuery<Offer> {

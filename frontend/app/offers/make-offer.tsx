@@ -72,6 +72,7 @@ export function MakeOffer({ route, navigation }: ScreenProps<"MakeOffer">): Reac
   if (!query.data) return <RequestUnavailable query={query} />;
   return (
     <NewOfferForm
+      key={query.data.id}
       request={query.data}
       onSent={({ id }) => navigation.replace("OfferDetail", { offerId: id })}
     />

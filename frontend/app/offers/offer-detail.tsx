@@ -65,7 +65,7 @@ export function OfferDetail({ route, navigation }: ScreenProps<"OfferDetail">): 
 
   function footerFor(shown: Offer): ReactElement | undefined {
     const { tripId } = shown;
-    if (isLiveOffer(shown.status)) return <OfferActions offer={shown} />;
+    if (isLiveOffer(shown.status)) return <OfferActions key={shown.id} offer={shown} />;
     if (!tripId) return undefined;
     return (
       <Button
