@@ -14,7 +14,8 @@ function projectFor(platform) {
         "babel-jest",
         {
           ...babelOptions,
-          presets: ["babel-preset-expo"],
+          // As in the bundle, a module runs only when it is first used.
+          presets: [["babel-preset-expo", { lazyImports: true }]],
           plugins: ["@babel/plugin-transform-dynamic-import"],
         },
       ],

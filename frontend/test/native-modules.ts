@@ -1,3 +1,6 @@
+// Imported here because it registers hooks, which it can't do from inside a test.
+import "@testing-library/react-native";
+
 // jest-expo stands in for Expo's native modules. These are the other libraries' own stand-ins.
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -13,6 +16,14 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
 
 jest.mock("@/i18n/bundled-words", () => jest.requireActual("./words-from-disk"));
+
+// Jest has no networking of React Native's. phone-network.ts gives this its answers.
+globalThis.XMLHttpRequest = class {
+  onloadend = null;
+};

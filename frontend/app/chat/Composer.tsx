@@ -120,5 +120,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: colors.inset,
     color: colors.text,
+    outlineColor: colors.primary,
   },
 }));

@@ -2,13 +2,14 @@ import type { Thread } from "@incotro/domain/chat";
 import Lock from "lucide-react-native/icons/lock";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type FlatList } from "react-native";
+import type { FlatList } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Banner } from "@/components/ui/Banner";
 import { Column } from "@/components/ui/Column";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/theme";
 import { useOffer } from "@/hooks/offers";
+import { themedStyles } from "@/hooks/use-theme";
 import { CallBar } from "./CallBar";
 import { Composer } from "./Composer";
 import { DealBar } from "./DealBar";
@@ -23,6 +24,7 @@ interface ConversationProps {
 
 export function Conversation({ thread }: ConversationProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { name, route } = useThreadTitles(thread);
   const offer = useOffer(thread.offerId).data;
   const list = useRef<FlatList<ThreadEntry>>(null);
@@ -59,6 +61,11 @@ export function Conversation({ thread }: ConversationProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: space.gutter, paddingBottom: space.xs },
-});
+const useStyles = themedStyles((colors) => ({
+  pinned: {
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));
