@@ -60,7 +60,7 @@ test("a customer becomes a carrier, past a typo, a rejection and an outage", asy
   await expect(heading(page, "ȘTEFAN TRANS S.R.L.")).toBeVisible();
   await expect(button(page, "Stuttgart")).toContainText("Your route: Germany → Cluj");
   expect(await person.call("GET /carriers/me")).toMatchObject({
-    regions: ["RO-B", "RO-IF"],
+    regions: ["RO-CJ", "RO-B", "RO-IF"],
     routes: [
       { from: "RO-CJ", to: "DE" },
       { from: "DE", to: "RO-CJ" },

@@ -36,6 +36,11 @@ export function CarrierCoverage({
 
 const wholeCoverage = coverageChanges.required();
 
+/** A new carrier starts with their own county, so that saving at once still brings loads. */
+function startingRegions({ county, regions, routes }: CarrierProfile): CarrierProfile["regions"] {
+  return county && regions.length + routes.length === 0 ? [county] : regions;
+}
+
 interface CoverageFormProps {
   carrier: CarrierProfile;
   onSaved: () => void;
@@ -46,7 +51,7 @@ function CoverageForm({ carrier, onSaved }: CoverageFormProps): ReactElement {
   const options = useRegionOptions();
   const vehicleOptions = useVehicleOptions();
   const save = useSaveCoverage();
-  const form = useSchemaForm(wholeCoverage, carrier);
+  const form = useSchemaForm(wholeCoverage, { ...carrier, regions: startingRegions(carrier) });
   const county = useFormChoice(form.control, "county");
   const regions = useFormChoice(form.control, "regions");
   const routes = useFormChoice(form.control, "routes");
