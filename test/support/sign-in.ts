@@ -27,17 +27,28 @@ export async function enterByCode(page: Page, { server, t }: Setting, email: str
   await page.getByRole("heading", { name: t("signIn.language.title") }).waitFor();
 }
 
-export async function completeProfile(page: Page, { t }: Setting, name = "Ioana Marin") {
+export async function completeProfile(
+  page: Page,
+  { t }: Setting,
+  name = "Ioana Marin",
+  phone = "0722 123 456",
+) {
   await field(page, t("account.profile.name")).fill(name);
-  await field(page, t("account.profile.phone")).fill("0722 123 456");
+  await field(page, t("account.profile.phone")).fill(phone);
   await tap(page, t("signIn.profile.submit"));
 }
 
 /** From Welcome to the passkey offer, which `common.notNow` leaves. */
-export async function signUp(page: Page, setting: Setting, email: string, name?: string) {
+export async function signUp(
+  page: Page,
+  setting: Setting,
+  email: string,
+  name?: string,
+  phone?: string,
+) {
   await enterByCode(page, setting, email);
   await tap(page, setting.t("common.continue"));
-  await completeProfile(page, setting, name);
+  await completeProfile(page, setting, name, phone);
   await page.getByRole("heading", { name: setting.t("signIn.passkey.title") }).waitFor();
 }
 
