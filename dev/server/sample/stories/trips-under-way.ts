@@ -88,7 +88,40 @@ async function bookedForTomorrow({ ago, ioana, mihai }: Stage): Promise<void> {
   await ioana.accept(await mihai.offer(request, 480, { note: "Camion cu lift hidraulic." }));
 }
 
+async function justLoaded({ ago, tudor, mihai }: Stage): Promise<void> {
+  await ago({ days: 2 });
+  const request = await tudor.post({
+    ...freight(1800, 3),
+    pickup: TOWNS.sibiu,
+    dropoff: TOWNS.berlin,
+    days: [2, 4],
+  });
+  const trip = await tudor.accept(await mihai.offer(request, 920, { currency: "EUR" }));
+  await ago({ hours: 3 });
+  await mihai.step(trip, "departed");
+  await ago({ minutes: 35 });
+  await mihai.step(trip, "loaded", "pallets");
+}
+
+async function towTruckComing({ ago, maria, vasile }: Stage): Promise<void> {
+  await ago({ minutes: 22 });
+  const request = await maria.post({
+    type: "assistance",
+    details: { problem: "battery" },
+    pickup: TOWNS.pascani,
+  });
+  const trip = await maria.accept(await vasile.offer(request, 280, { etaMinutes: 55 }));
+  await vasile.step(trip, "departed");
+}
+
 export async function playTripsUnderWay(stage: Stage): Promise<void> {
-  for (const play of [letDownTwice, carJustDelivered, bookedForTomorrow, moveOnItsWay])
+  for (const play of [
+    letDownTwice,
+    carJustDelivered,
+    justLoaded,
+    bookedForTomorrow,
+    moveOnItsWay,
+    towTruckComing,
+  ])
     await play(stage);
 }
