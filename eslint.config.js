@@ -130,13 +130,13 @@ export default defineConfig(
   },
   { name: "Playwright's fixtures", files: ["test/**"], rules: { "no-empty-pattern": "off" } },
   {
-    // These rules run the React Compiler, which is slow, and take Playwright's `use` for a hook.
-    name: "not React",
+    // React's and Expo's rules are slow, and misread code that Node runs.
+    name: "not the app",
     files: ["{domain,locales,backend,dev/server,bench,test}/**"],
     rules: Object.fromEntries(
       expo
         .flatMap((config) => Object.keys(config.rules ?? {}))
-        .filter((rule) => rule.startsWith("react"))
+        .filter((rule) => /^(react|expo)/.test(rule))
         .map((rule) => [rule, "off"]),
     ),
   },
