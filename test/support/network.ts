@@ -45,7 +45,7 @@ export async function goOffline(page: Page) {
   const line = lineOf(page);
   await page.route(isAppFile, serveAsInstalled);
   // Chromium takes a page served that way for a public one, which must ask to reach localhost.
-  await page.context().grantPermissions(["local-network-access"], { origin: page.url() });
+  await page.context().grantPermissions(["local-network-access"]);
   await page.context().setOffline(true);
   await Promise.all(line.sockets.splice(0).map((socket) => socket.close()));
 }
