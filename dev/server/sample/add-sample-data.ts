@@ -68,6 +68,8 @@ export async function addSampleDataOnce(settings: Settings): Promise<void> {
     const stage = { ...Object.fromEntries(actors), ago } as Stage;
     for (const play of STORIES) await play(stage);
     await ago({ days: 0 });
+    // Mail about all this would otherwise flood the terminal at the first start.
+    await db.updateTable("notices").set({ mail_lane: null }).execute();
   } finally {
     await server.close();
   }
