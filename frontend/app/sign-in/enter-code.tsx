@@ -3,14 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Button } from "@/components/ui/Button";
-import { ErrorBanner } from "@/components/ui/ErrorBanner";
-import { Page } from "@/components/ui/Page";
 import { showToast } from "@/components/ui/Toasts";
 import { useCodeSignIn, useSendCode } from "@/hooks/sign-in";
 import { useErrorText } from "@/hooks/use-error-text";
 import { errorCode } from "@/services/api-error";
 import { CodeCells } from "./CodeCells";
-import { StepIntro } from "./StepIntro";
+import { StepPage } from "./StepPage";
 
 export function EnterCode({ route }: ScreenProps<"EnterCode">): ReactElement {
   const { email } = route.params;
@@ -48,18 +46,12 @@ export function EnterCode({ route }: ScreenProps<"EnterCode">): ReactElement {
   }
 
   return (
-    <Page
-      warm
-      footer={
-        <Button
-          variant="accent"
-          label={t("signIn.code.submit")}
-          busy={signIn.isPending}
-          onPress={() => submit(code)}
-        />
-      }
+    <StepPage
+      title={t("signIn.code.title")}
+      lead={t("signIn.code.lead", { email })}
+      next={{ label: t("signIn.code.submit"), busy: signIn.isPending, onPress: () => submit(code) }}
+      error={sendCode.error}
     >
-      <StepIntro title={t("signIn.code.title")} lead={t("signIn.code.lead", { email })} />
       <CodeCells
         label={t("signIn.code.label")}
         hint={t("signIn.code.hint", { minutes: LIMITS.codeMinutes })}
@@ -67,7 +59,6 @@ export function EnterCode({ route }: ScreenProps<"EnterCode">): ReactElement {
         value={code}
         onChange={enter}
       />
-      <ErrorBanner error={sendCode.error} />
       <Button
         variant="ghost"
         compact
@@ -75,6 +66,6 @@ export function EnterCode({ route }: ScreenProps<"EnterCode">): ReactElement {
         busy={sendCode.isPending}
         onPress={resend}
       />
-    </Page>
+    </StepPage>
   );
 }

@@ -4,12 +4,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Button } from "@/components/ui/Button";
-import { ErrorBanner } from "@/components/ui/ErrorBanner";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { Page } from "@/components/ui/Page";
 import { useSendCode } from "@/hooks/sign-in";
 import { useSchemaForm } from "@/hooks/use-schema-form";
-import { StepIntro } from "./StepIntro";
+import { StepPage } from "./StepPage";
 
 const emailForm = z.object({ email: emailSchema });
 
@@ -27,18 +25,12 @@ export function EnterEmail({ navigation }: ScreenProps<"EnterEmail">): ReactElem
   });
 
   return (
-    <Page
-      warm
-      footer={
-        <Button
-          variant="accent"
-          label={t("signIn.email.send")}
-          busy={sendCode.isPending}
-          onPress={send}
-        />
-      }
+    <StepPage
+      title={t("signIn.email.title")}
+      lead={t("signIn.email.lead")}
+      next={{ label: t("signIn.email.send"), busy: sendCode.isPending, onPress: send }}
+      error={sendCode.error}
     >
-      <StepIntro title={t("signIn.email.title")} lead={t("signIn.email.lead")} />
       <FormTextField
         control={control}
         name="email"
@@ -51,13 +43,12 @@ export function EnterEmail({ navigation }: ScreenProps<"EnterEmail">): ReactElem
         returnKeyType="send"
         onSubmitEditing={() => send()}
       />
-      <ErrorBanner error={sendCode.error} />
       <Button
         variant="ghost"
         compact
         label={t("signIn.email.haveCode")}
         onPress={handleSubmit(askForCode)}
       />
-    </Page>
+    </StepPage>
   );
 }

@@ -6,10 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { isSupported as supportsPasskeys } from "react-native-passkeys";
 import { ProfileFields } from "@/app/account/ProfileFields";
-import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
-import { ErrorBanner } from "@/components/ui/ErrorBanner";
-import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -19,7 +16,7 @@ import { useOpenLegalPage } from "@/hooks/use-legal-pages";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { useLanguage } from "@/store/preferences";
 import { finishSetup, useSession } from "@/store/session";
-import { StepIntro } from "./StepIntro";
+import { StepPage } from "./StepPage";
 
 export function FirstProfile(): ReactElement {
   const { t } = useTranslation();
@@ -44,21 +41,12 @@ export function FirstProfile(): ReactElement {
   );
 
   return (
-    <Page
-      warm
-      footer={
-        <>
-          <ErrorBanner error={update.error} />
-          <Button
-            variant="accent"
-            label={t("signIn.profile.submit")}
-            busy={update.isPending}
-            onPress={save}
-          />
-        </>
-      }
+    <StepPage
+      title={t("signIn.profile.title")}
+      lead={t("signIn.profile.lead")}
+      next={{ label: t("signIn.profile.submit"), busy: update.isPending, onPress: save }}
+      error={update.error}
     >
-      <StepIntro title={t("signIn.profile.title")} lead={t("signIn.profile.lead")} />
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>
@@ -79,7 +67,7 @@ export function FirstProfile(): ReactElement {
           ))}
         </Row>
       </Column>
-    </Page>
+    </StepPage>
   );
 }
 

@@ -3,13 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AddPasskey } from "@/app/account/AddPasskey";
+import { RingedHeading } from "@/components/RingedHeading";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { Page } from "@/components/ui/Page";
-import { RingedIcon } from "@/components/ui/RingedIcon";
-import { space } from "@/constants/theme";
 import { finishSetup } from "@/store/session";
-import { StepIntro } from "./StepIntro";
 
 export function PasskeyOffer(): ReactElement {
   const { t } = useTranslation();
@@ -23,9 +21,12 @@ export function PasskeyOffer(): ReactElement {
         </>
       }
     >
-      <Column gap={space.section} style={styles.pitch}>
-        <RingedIcon icon={FingerprintPattern} size={176} />
-        <StepIntro center title={t("signIn.passkey.title")} lead={t("account.passkeys.pitch")} />
+      <Column style={styles.pitch}>
+        <RingedHeading
+          icon={FingerprintPattern}
+          title={t("signIn.passkey.title")}
+          message={t("account.passkeys.pitch")}
+        />
       </Column>
     </Page>
   );

@@ -1,53 +1,35 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { radius, space } from "@/constants/theme";
 import { themedStyles, useColors } from "@/hooks/use-theme";
-import { Field } from "./Field";
+import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 import type { ChoiceProps } from "./types";
 
-export function ChoiceTiles<Value>({
-  options,
-  value,
-  onChange,
-  ...frame
-}: ChoiceProps<Value>): ReactElement {
+export function ChoiceTiles<Value>(props: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <Field {...frame}>
-      <View role="radiogroup" aria-label={frame.label} style={styles.grid}>
-        {options.map(({ icon: Icon, ...option }) => {
-          const picked = option.value === value;
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-checked={picked}
-              onPress={() => onChange(option.value)}
-              style={[styles.tile, picked && styles.picked]}
-            >
-              {Icon && <Icon size={26} color={picked ? colors.primary : colors.textMuted} />}
-              <Text variant="label" color={picked ? "heading" : "text"} center>
-                {option.label}
-              </Text>
-              {option.hint ? (
-                <Text variant="caption" center>
-                  {option.hint}
-                </Text>
-              ) : null}
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioGroup {...props} styles={styles}>
+      {({ icon: Icon, label, hint }, picked) => (
+        <>
+          {Icon && <Icon size={26} color={picked ? colors.primary : colors.textMuted} />}
+          <Text variant="label" color={picked ? "heading" : "text"} center>
+            {label}
+          </Text>
+          {hint ? (
+            <Text variant="caption" center>
+              {hint}
+            </Text>
+          ) : null}
+        </>
+      )}
+    </RadioGroup>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  tile: {
+  group: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  option: {
     flexBasis: "40%",
     flexGrow: 1,
     alignItems: "center",

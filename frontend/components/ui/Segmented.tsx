@@ -1,45 +1,25 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { radius, space, TOUCH_TARGET } from "@/constants/theme";
 import { themedStyles } from "@/hooks/use-theme";
-import { Field } from "./Field";
+import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 import type { ChoiceProps } from "./types";
 
-export function Segmented<Value>({
-  options,
-  value,
-  onChange,
-  ...frame
-}: ChoiceProps<Value>): ReactElement {
+export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <Field {...frame}>
-      <View role="radiogroup" aria-label={frame.label} style={styles.track}>
-        {options.map((option) => {
-          const picked = option.value === value;
-          return (
-            <Touchable
-              key={option.label}
-              role="radio"
-              aria-checked={picked}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, picked && styles.picked]}
-            >
-              <Text variant="label" color={picked ? "onPrimary" : "textMuted"} center>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <RadioGroup {...props} styles={styles}>
+      {({ label }, picked) => (
+        <Text variant="label" color={picked ? "onPrimary" : "textMuted"} center>
+          {label}
+        </Text>
+      )}
+    </RadioGroup>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: {
+  group: {
     flexDirection: "row",
     padding: space.xs,
     borderWidth: 1.5,
@@ -47,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.surface,
   },
-  segment: {
+  option: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
