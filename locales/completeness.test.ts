@@ -1,7 +1,7 @@
 import { LANGUAGES } from "@incotro/domain/languages";
 import { describe, expect, test } from "vitest";
 import { localeTag } from "./locale-tags";
-import { isTranslated, readWords } from "./read-words";
+import { readWords } from "./read-words";
 
 const COUNT = /\{\{count\b/;
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -23,7 +23,7 @@ function isPlural(key) {
   return PLURAL_SUFFIX.test(key) && english.has(key.replace(PLURAL_SUFFIX, "_other"));
 }
 
-describe.each(LANGUAGES.filter(isTranslated))("%s", (language) => {
+describe.each(LANGUAGES)("%s", (language) => {
   const words = new Map(flatten(readWords(language)));
   const plurals = new Intl.PluralRules(localeTag(language));
   const forms = plurals.resolvedOptions().pluralCategories;

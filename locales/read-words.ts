@@ -1,18 +1,14 @@
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { basename, join } from "node:path";
-import { DEFAULT_LANGUAGE, type Language } from "@incotro/domain/languages";
+import type { Language } from "@incotro/domain/languages";
 
 export interface WordTree {
   [key: string]: string | WordTree;
 }
 
-export function isTranslated(language: Language): boolean {
-  return existsSync(join(import.meta.dirname, language));
-}
-
 /** Every namespace of a language, read from disk. For Node only: the app bundles its own. */
 export function readWords(language: Language): WordTree {
-  const folder = join(import.meta.dirname, isTranslated(language) ? language : DEFAULT_LANGUAGE);
+  const folder = join(import.meta.dirname, language);
   return Object.fromEntries(
     readdirSync(folder)
       .filter((file) => file.endsWith(".json"))

@@ -1,5 +1,5 @@
 /// <reference types="expo/types/metro-require" />
-import { DEFAULT_LANGUAGE, type Language } from "@incotro/domain/languages";
+import type { Language } from "@incotro/domain/languages";
 
 // Metro bundles every file that matches, and evaluates one only when it is asked for.
 // The pattern leaves out the server's words and the system's permission prompts.
@@ -9,12 +9,8 @@ const files = require.context(
   /^\.\/[a-z]{2}\/(?!(mail|notices|pages|permissions|signInMail)\.)\w+\.json$/,
 );
 
-function pathsOf(language: Language): string[] {
-  return files.keys().filter((path) => path.startsWith(`./${language}/`));
-}
-
 /** The app's namespaces in one language. */
 export function bundledWords(language: Language): Record<string, unknown> {
-  const paths = pathsOf(language).length > 0 ? pathsOf(language) : pathsOf(DEFAULT_LANGUAGE);
+  const paths = files.keys().filter((path) => path.startsWith(`./${language}/`));
   return Object.fromEntries(paths.map((path) => [path.replace(/^.*\/|\.json$/g, ""), files(path)]));
 }

@@ -1,11 +1,11 @@
-import { existsSync, readdirSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { basename, dirname, join } from "node:path";
 
 const locales = dirname(require.resolve("@incotro/locales/package.json"));
 
 /** Jest has no `require.context`, so it reads the files that Metro would have bundled. */
 export function bundledWords(language) {
-  const folder = join(locales, existsSync(join(locales, language)) ? language : "en");
+  const folder = join(locales, language);
   return Object.fromEntries(
     readdirSync(folder).map((file) => [
       basename(file, ".json"),
