@@ -11,8 +11,6 @@ export const OFFER_STATUSES = [
 ] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
-export const LIVE_OFFER_STATUSES: readonly OfferStatus[] = ["pending", "countered"];
-
 /**
  * Where a live offer stands: the carrier's price is on the table, the customer's is, or the
  * request has changed and the carrier has yet to confirm.
@@ -48,7 +46,7 @@ const MOVES: readonly Move[] = [
 ];
 
 export function isLiveOffer(status: OfferStatus): boolean {
-  return LIVE_OFFER_STATUSES.includes(status);
+  return status === "pending" || status === "countered";
 }
 
 export function whoseTurn({ status, stage }: Negotiation): Side | null {

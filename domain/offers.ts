@@ -94,7 +94,7 @@ export const offerSchema = moneySchema.extend({
   rounds: z.int(),
   version: z.int(),
   history: z.array(historyEntrySchema),
-  /** The sorts in which it comes first among two or more live offers; set in a request's list. */
+  /** The sorts in which it comes first among the offers that can be booked; set in a request's list. */
   bestBy: z.array(z.enum(OFFER_SORTS)),
   threadId: z.string(),
   tripId: idSchema.nullable(),

@@ -43,7 +43,6 @@ const tripEventSchema = z.object({
   at: instantSchema,
   photos: z.array(z.string()),
 });
-export type TripEvent = z.infer<typeof tripEventSchema>;
 
 /** The other side's number is null once the trip is cancelled. */
 const contact = { phone: z.string().nullable() };

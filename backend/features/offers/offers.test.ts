@@ -137,6 +137,10 @@ describe("comparing", () => {
       1200, 300, 220,
     ]);
     expect(await sorted(cheap)).toMatchObject([{ price: 220, bestBy: [] }]);
+
+    await move(past.customer, "counter", (await sorted(quick))[0], { price: 100 });
+    const cheapest = (await sorted(past.customer)).filter(({ bestBy }) => bestBy.includes("price"));
+    expect(cheapest, "the customer's own price earns no mark").toMatchObject([{ price: 220 }]);
   });
 
   test("offers on a breakdown state their minutes, and the earliest is first", async () => {

@@ -57,10 +57,11 @@ export async function listOffersOn(
   const isCustomer = request.customer_id === viewerId;
 
   const rank = ranks(scope.settings.EUR_RON_RATE);
-  // Nothing is marked best where all tie.
+  // Only terms that a carrier stands by compete, and nothing is best where all tie.
+  const bookable = sql`offers.live = 1 and offers.stage = 'customer_turn'`;
   const marks = OFFER_SORTS.map(
-    (by) => sql`case when offers.live = 1 and ${rank[by]} = (
-      select nullif(min(${rank[by]}), max(${rank[by]})) from offers where request_id = ${requestId} and live = 1
+    (by) => sql`case when ${bookable} and ${rank[by]} = (
+      select nullif(min(${rank[by]}), max(${rank[by]})) from offers where request_id = ${requestId} and ${bookable}
     ) then ${sql.lit(by)} end`,
   );
   const visible = selectOffers(scope.db)
