@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import type { Services } from "@/services/services";
 import { phoneMaps } from "./maps";
@@ -6,14 +7,12 @@ import { phonePhotoFiles } from "./photo-files";
 import { saveJson } from "./save-json";
 import { phoneTokenStore } from "./token-store";
 
-export function phoneServices(serverUrl: string): Services {
-  return {
-    serverUrl,
-    tokenStore: phoneTokenStore,
-    photoFiles: phonePhotoFiles,
-    maps: phoneMaps,
-    DayPicker: PhoneDayPicker,
-    saveJson,
-    openSettings,
-  };
-}
+export const phoneServices: Services = {
+  serverUrl: Constants.expoConfig?.extra?.serverUrl as string,
+  tokenStore: phoneTokenStore,
+  photoFiles: phonePhotoFiles,
+  maps: phoneMaps,
+  DayPicker: PhoneDayPicker,
+  saveJson,
+  openSettings,
+};
