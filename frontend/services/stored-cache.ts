@@ -68,7 +68,8 @@ export function keepStoringCache(accountId: string): () => void {
 
 export async function eraseCache(): Promise<void> {
   queryClient.clear();
-  // Overwritten, not removed: a throttled save may be waiting, and this takes its place.
+  // A throttled save may still be waiting, so an empty one takes its place.
   const clientState = { mutations: [], queries: [] };
-  await persister.persistClient({ buster: "", timestamp: 0, clientState });
+  void persister.persistClient({ buster: "", timestamp: 0, clientState });
+  await persister.removeClient();
 }
