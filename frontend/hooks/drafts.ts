@@ -5,7 +5,7 @@ import { useServices } from "@/hooks/services";
 import { useFieldErrorText } from "@/hooks/use-error-text";
 import { useToday } from "@/hooks/use-today";
 import { removePhotoFiles } from "@/services/outbox-photos";
-import { saveRequestDraft, useDrafts } from "@/store/drafts";
+import { saveRequestDraft, storedRequestDraft } from "@/store/drafts";
 import { readDraft, type DraftDetails, type RequestDraft } from "@/utils/request-draft";
 
 /** What the wizard, the edit page and Emergency hand to the fields that they share. */
@@ -55,8 +55,8 @@ export function useDraftForm(
 /** Drops the stored draft, and its photos with it. */
 export function useDiscardDraft(): () => void {
   const { photoFiles } = useServices();
-  const draft = useDrafts((drafts) => drafts.request);
   return () => {
+    const draft = storedRequestDraft();
     saveRequestDraft(null);
     void removePhotoFiles(photoFiles, draft?.photos);
   };

@@ -3,5 +3,6 @@ import { today } from "@/utils/calendar-day";
 
 /** Turns over at midnight, also on a screen left open. */
 export function useToday(): string {
-  return today(new Date(useNow()));
+  const now = useNow();
+  return today(new Date(now));
 }

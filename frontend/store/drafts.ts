@@ -24,6 +24,11 @@ export const useDrafts = create<Drafts>()(
   }),
 );
 
+/** Reads it without subscribing, as it changes with each key that is typed. */
+export function storedRequestDraft(): RequestDraft | null {
+  return useDrafts.getState().request;
+}
+
 export function saveRequestDraft(draft: RequestDraft | null): void {
   useDrafts.setState({ request: draft && !isBlank(draft) ? draft : null });
 }

@@ -73,12 +73,12 @@ export function DealBar({ thread, offer }: DealBarProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md, borderRadius: radius.row },
+  card: { gap: space.sm, padding: space.sm, borderRadius: radius.row },
   summary: {
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    paddingLeft: space.xs,
+    paddingLeft: space.sm,
   },
 });

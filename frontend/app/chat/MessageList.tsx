@@ -83,7 +83,7 @@ export function MessageList({ thread, offer, ref }: MessageListProps): ReactElem
         onEndReached={loadOlder}
         onEndReachedThreshold={1}
         windowSize={7}
-        maxToRenderPerBatch={6}
+        maxToRenderPerBatch={4}
         maintainVisibleContentPosition={KEEP_PLACE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -1,6 +1,6 @@
 import type { Message } from "@incotro/domain/chat";
 import { hasPhoneNumber, HIDDEN_NUMBER } from "@incotro/domain/phone-masking";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column } from "@/components/ui/Column";
@@ -19,7 +19,8 @@ interface StoredMessageProps {
   onSelect: (message: Message) => void;
 }
 
-export function StoredMessage({
+/** Memoised, since the list draws all of its rows again whenever it scrolls or grows. */
+export const StoredMessage = memo(function StoredMessage({
   message,
   mine,
   booked,
@@ -54,7 +55,7 @@ export function StoredMessage({
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { maxWidth: "84%", paddingBottom: space.xs },

@@ -18,8 +18,12 @@ interface ThreadContent {
   unsent: OutboxItem<"message">[];
 }
 
+function localDay(instant: string | number): number {
+  return new Date(instant).setHours(0, 0, 0, 0);
+}
+
 export function isSameDay(one: string | number, other: string | number): boolean {
-  return new Date(one).toDateString() === new Date(other).toDateString();
+  return localDay(one) === localDay(other);
 }
 
 /** All that a thread shows, newest first: each day's entries are followed by its separator. */
@@ -48,9 +52,10 @@ export function threadEntries(content: ThreadContent): ThreadEntry[] {
     entries.unshift({ kind: "unsent", key: item.id, at, item });
   }
 
+  const days = entries.map(({ at }) => localDay(at));
   return entries.flatMap((entry, index): ThreadEntry[] => {
-    const older = entries[index + 1];
-    const opensDay = older ? !isSameDay(older.at, entry.at) : !hasOlderMessages;
+    const isOldest = index === entries.length - 1;
+    const opensDay = isOldest ? !hasOlderMessages : days[index] !== days[index + 1];
     return opensDay ? [entry, { kind: "day", key: `day-${entry.key}`, at: entry.at }] : [entry];
   });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { DiscardDraftButton } from "@/app/post-request/DiscardDraftButton";
@@ -14,7 +14,8 @@ import { useDrafts } from "@/store/drafts";
 export function UnfinishedDraft(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useDrafts((drafts) => drafts.request);
+  // Home lies under the wizard, whose typing must not wait for this card.
+  const draft = useDeferredValue(useDrafts((drafts) => drafts.request));
   const discard = useDiscardDraft();
   if (!draft) return null;
 

@@ -63,7 +63,7 @@ export function OfferActions({ offer, compact }: OfferActionsProps): ReactElemen
   if (actions.length === 0) return null;
   return (
     <>
-      <Row wrap gap={space.sm} style={styles.buttons}>
+      <Row wrap gap={compact ? space.xs : space.sm} style={styles.buttons}>
         {actions.map((action) => {
           const isTooLate = action === "accept" && pickupHasPassed;
           const hasOwnLine = isTooLate || (!compact && VARIANTS[action] === "primary");

@@ -8,7 +8,7 @@ import { Column } from "@/components/ui/Column";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { useDiscardDraft } from "@/hooks/drafts";
-import { useDrafts } from "@/store/drafts";
+import { storedRequestDraft } from "@/store/drafts";
 import { draftOf, newDraft, type RequestDraft } from "@/utils/request-draft";
 import { DraftHeading } from "./DraftHeading";
 import type { PostRequestParams } from "./params";
@@ -24,7 +24,7 @@ function draftFor({ type, prefill, copyOf }: PostRequestParams["PostRequest"] = 
 
 export function PostRequest({ route: { params } }: ScreenProps<"PostRequest">): ReactElement {
   const { t } = useTranslation();
-  const stored = useDrafts((drafts) => drafts.request);
+  const [stored, setStored] = useState(storedRequestDraft);
   const discardStored = useDiscardDraft();
   const wantsAnother = Boolean(
     params?.prefill ?? params?.copyOf ?? (params?.type && params.type !== stored?.type),
@@ -35,6 +35,7 @@ export function PostRequest({ route: { params } }: ScreenProps<"PostRequest">): 
 
   function startAnew(): void {
     discardStored();
+    setStored(null);
     setMustChoose(false);
   }
 
