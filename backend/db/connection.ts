@@ -20,6 +20,8 @@ export function openPool(url: string, size: number, log: Logger, extra: pg.PoolC
     idle_in_transaction_session_timeout: 60_000,
     // A new connection has to prepare its statements again.
     idleTimeoutMillis: 600_000,
+    // The defaults suit spinning disks and long reports, and would sort a whole list for one page.
+    options: "-c random_page_cost=1.1 -c jit=off",
     types,
     ...extra,
   });

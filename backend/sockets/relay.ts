@@ -38,6 +38,10 @@ export class Relay extends EventEmitter<{ listening: [] }> {
     this.unanswered++;
     try {
       client = await (this.line ??= this.sender.connect());
+      // The events of one turn of the event loop leave in one write.
+      const { stream } = client.connection;
+      stream.cork();
+      setImmediate(() => stream.uncork());
       return await client.query(statement, values);
     } finally {
       if (--this.unanswered === 0) {

@@ -44,5 +44,6 @@ export const accounts = /* sql */ `
 
   -- These two have the shapes that rate-limiter-flexible and the Socket.IO adapter expect.
   create table rate_limits (key varchar(255) primary key, points integer not null default 0, expire bigint);
-  create table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea);
+  create unlogged table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea);
+  alter table socket_io_attachments alter payload set storage external;
 `;
