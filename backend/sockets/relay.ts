@@ -1,4 +1,5 @@
 import { EventEmitter, once } from "node:events";
+import { Socket } from "node:net";
 
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
@@ -14,12 +15,16 @@ export class Relay extends EventEmitter<{ listening: [] }> {
   private readonly listener: pg.Pool;
   private readonly sender: pg.Pool;
   private line?: Promise<pg.PoolClient>;
+  private wire?: Socket;
   private unanswered = 0;
 
   constructor(databaseUrl: string, log: Logger) {
     super();
     this.listener = openPool(databaseUrl, 1, log);
-    this.sender = openPool(databaseUrl, 1, log, { pipeline: true });
+    this.sender = openPool(databaseUrl, 1, log, {
+      pipeline: true,
+      stream: () => (this.wire = new Socket()),
+    });
     const pool = { connect: () => this.lendListener(), query: this.send.bind(this) };
     this.adapter = createAdapter(pool as pg.Pool, {
       errorHandler: (err) => log.warn({ err }, "could not relay a socket event"),
@@ -39,9 +44,9 @@ export class Relay extends EventEmitter<{ listening: [] }> {
     try {
       client = await (this.line ??= this.sender.connect());
       // The events of one turn of the event loop leave in one write.
-      const { stream } = client.connection;
-      stream.cork();
-      setImmediate(() => stream.uncork());
+      const { wire } = this;
+      wire?.cork();
+      setImmediate(() => wire?.uncork());
       return await client.query(statement, values);
     } finally {
       if (--this.unanswered === 0) {

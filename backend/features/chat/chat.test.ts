@@ -205,3 +205,10 @@ test("a thread closes the moment its request expires", async () => {
   await server.travel({ days: 5, runJobs: false });
   expect(await say(seller, threadId, "Salut")).toEqual(refusal("thread_read_only"));
 });
+
+test("messages sent without waiting for their acknowledgements arrive in their order", async () => {
+  const { buyer, seller, threadId } = await conversation();
+  const texts = Array.from({ length: 40 }, (_, number) => `Mesajul ${number}`);
+  await Promise.all(texts.map((text) => say(seller, threadId, text)));
+  await expect.poll(() => buyer.heard("message:new").map(({ text }) => text)).toEqual(texts);
+});
