@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
   frame: { gap: space.sm },
   button: {
     minHeight: 54,
-    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
