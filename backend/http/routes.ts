@@ -85,7 +85,9 @@ export function serveRoutes(
       validatorCompiler: validatorCompiler as FastifySchemaCompiler<FastifySchema>,
       // Views already decide each field that leaves; the tests hold answers to their schemas.
       serializerCompiler: () => (answer) => JSON.stringify(answer),
-      async onRequest(http) {
+      async onRequest(http, reply) {
+        // A phone's own HTTP cache would keep answers on disk after the user has signed out.
+        void reply.header("cache-control", "no-store");
         const token = /^Bearer (.+)/i.exec(http.headers.authorization ?? "")?.[1];
         if (access !== "public") http.viewer = await admit(ctx, token, access);
         if (method === "GET") return;

@@ -71,3 +71,11 @@ test("a proxy's header names the caller only when the settings trust that proxy"
   expect(await refusalsOf(direct)).toBe(3);
   expect(await refusalsOf(proxied)).toBe(0);
 });
+
+test("a phone is told to keep no answer in its HTTP cache", async () => {
+  const { token } = await server.customer();
+  const { headers } = await fetch(`${server.url}/me`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  expect(headers.get("cache-control")).toBe("no-store");
+});
