@@ -44,7 +44,7 @@ export function PhotoSourceSheet({
     onClose();
   }
 
-  // The sheet stays up meanwhile: iOS can't open its picker over one that is closing.
+  // The sheet stays up meanwhile: iOS can't close it while its picker comes or goes.
   async function pickFrom(source: PhotoSource): Promise<void> {
     setBusyWith(source);
     const picked = await pickPhotos(photoFiles, source, room);

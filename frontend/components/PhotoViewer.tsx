@@ -4,9 +4,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, ScrollView } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Photo } from "@/components/Photo";
+import { Zoomable } from "@/components/Zoomable";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -41,7 +43,9 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps):
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <Row spread style={styles.bar}>
           <Text variant="strong" color="paper" aria-live="polite">
             {nameOf(shown)}
@@ -62,13 +66,14 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps):
           }
         >
           {photos.map((photo, index) => (
-            <Photo
-              key={photo.file ?? photo.url}
-              photo={photo}
-              label={nameOf(index)}
-              contentFit="contain"
-              style={{ width, height }}
-            />
+            <Zoomable key={photo.file ?? photo.url} width={width} height={height}>
+              <Photo
+                photo={photo}
+                label={nameOf(index)}
+                contentFit="contain"
+                style={{ width, height }}
+              />
+            </Zoomable>
           ))}
         </ScrollView>
         {photos.length > 1 && (
@@ -89,7 +94,7 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps):
             />
           </Row>
         )}
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,10 +1,15 @@
 import { LIMITS } from "@incotro/domain/limits";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import type { PhotoFiles } from "@/services/photo-files";
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.75;
+/** At full quality, iOS would write a shot of its own camera that can pass our size limit. */
+const CAMERA = { quality: 0.9 };
+/** iOS answers while its picker is still sliding away, and gives no word when it has gone. */
+const PICKER_LEAVES_MS = Platform.OS === "ios" ? 700 : 0;
 
 export type PhotoSource = "camera" | "library";
 export type PhotoFault = `${PhotoSource}Denied` | "tooLarge" | "tooMany" | "unreadable";
@@ -22,7 +27,7 @@ async function choose(
 ): Promise<ImagePicker.ImagePickerAsset[] | PhotoFault> {
   if (source === "camera") {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? ((await ImagePicker.launchCameraAsync()).assets ?? []) : "cameraDenied";
+    return granted ? ((await ImagePicker.launchCameraAsync(CAMERA)).assets ?? []) : "cameraDenied";
   }
   try {
     // The system's own picker works without access to the whole library, so none is asked for.
@@ -46,15 +51,11 @@ async function compress({ uri, width, height }: ImagePicker.ImagePickerAsset): P
   return saved.uri;
 }
 
-/** Lets the user choose up to `room` photos, and keeps a compressed copy of each that is usable. */
-export async function pickPhotos(
+async function keepUsable(
   photoFiles: PhotoFiles,
-  source: PhotoSource,
+  chosen: ImagePicker.ImagePickerAsset[],
   room: number,
 ): Promise<PickedPhotos> {
-  const chosen = await choose(source, room).catch((): PhotoFault => "unreadable");
-  if (typeof chosen === "string") return { files: [], fault: chosen };
-
   const picked: PickedPhotos = { files: [] };
   // One at a time: a decoded photo takes tens of megabytes.
   for (const asset of chosen) {
@@ -66,5 +67,21 @@ export async function pickPhotos(
       picked.fault = "unreadable";
     }
   }
+  return picked;
+}
+
+/** Lets the user choose up to `room` photos, and keeps a compressed copy of each that is usable. */
+export async function pickPhotos(
+  photoFiles: PhotoFiles,
+  source: PhotoSource,
+  room: number,
+): Promise<PickedPhotos> {
+  const chosen = await choose(source, room).catch((): PhotoFault => "unreadable");
+  if (typeof chosen === "string") return { files: [], fault: chosen };
+
+  const [picked] = await Promise.all([
+    keepUsable(photoFiles, chosen, room),
+    new Promise((resolve) => setTimeout(resolve, PICKER_LEAVES_MS)),
+  ]);
   return picked;
 }

@@ -1,5 +1,6 @@
 // Imported here because it registers hooks, which it can't do from inside a test.
 import "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
 
 // jest-expo stands in for Expo's native modules. These are the other libraries' own stand-ins.
 jest.mock("@react-native-async-storage/async-storage", () =>
