@@ -1,11 +1,12 @@
 import type { Notice } from "@incotro/domain/notifications";
 import { skipToken, useMutation, useQuery, type UseMutationResult } from "@tanstack/react-query";
-import { getPermissionsAsync } from "expo-notifications";
+import { getPermissionsAsync, type NotificationPermissionsStatus } from "expo-notifications";
 import { api } from "@/services/api";
 import { onSocketEvent } from "@/services/live-updates";
 import type { PushService } from "@/services/push";
 import { queryClient } from "@/services/query-client";
 import { usePagedList, type PagedQuery } from "./paged-list";
+import { useServices } from "./services";
 import { refreshUnread } from "./unread";
 
 const queryKey = ["notifications"];
@@ -39,26 +40,32 @@ async function registerDevice(push: PushService): Promise<boolean> {
   return token !== null;
 }
 
+/** Read again whenever the app comes back, as it does from the system's settings. */
+function usePermission(): NotificationPermissionsStatus | undefined {
+  return useQuery({
+    queryKey: ["notification-permission"],
+    queryFn: () => getPermissionsAsync(),
+    networkMode: "always",
+    staleTime: 0,
+  }).data;
+}
+
 /** Runs at each start, and again after a failure or once notifications are allowed. */
 export function usePushRegistration(push: PushService | undefined): void {
-  const isDenied = useAreNotificationsDenied();
+  const permission = usePermission();
   useQuery({
-    queryKey: ["push-registration", isDenied],
-    queryFn: push ? () => registerDevice(push) : skipToken,
+    queryKey: ["push-registration", permission?.granted],
+    queryFn: push && permission ? () => registerDevice(push) : skipToken,
     staleTime: Infinity,
     refetchOnMount: "always",
   });
 }
 
-/** Read again whenever the app comes back, as it does from the system's settings. */
 export function useAreNotificationsDenied(): boolean {
-  const { data } = useQuery({
-    queryKey: ["notification-permission"],
-    queryFn: () => getPermissionsAsync(),
-    networkMode: "always",
-    staleTime: 0,
-  });
-  return data?.status === "denied";
+  const { push } = useServices();
+  const permission = usePermission();
+  // Android says "denied" even before the user is asked, and only a push service ever asks.
+  return permission?.status === "denied" && (push !== undefined || !permission.canAskAgain);
 }
 
 onSocketEvent("notification:new", refreshNotices);
