@@ -5,6 +5,8 @@ import { join } from "node:path";
 
 const APP_ID = "ro.incotro.app";
 const BRAND_GREEN = "#0F3D26";
+/** Google's map stays blank with a wrong key, but crashes the app with none. */
+const NO_MAPS_KEY = "missing";
 const LOCALES = join(__dirname, "../locales");
 
 function promptsFile(language: string): string {
@@ -92,8 +94,8 @@ export function describeApp(assets: string): ExpoConfig {
       [
         "react-native-maps",
         {
-          androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
-          iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+          androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY || NO_MAPS_KEY,
+          iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY || NO_MAPS_KEY,
         },
       ],
       "@react-native-community/datetimepicker",

@@ -4,6 +4,8 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
     delete Intl[name];
   }
 }
+// On iOS it lacks this too.
+delete Intl.NumberFormat.prototype.formatToParts;
 
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageTag: "en" }]) }));
 
@@ -33,6 +35,8 @@ test.each([
   ["en", "3 days ago"],
   ["pt", "há 3 dias"],
   ["de", "vor 3 Tagen"],
+  ["pl", "3 dni temu"],
+  ["tr", "3 gün önce"],
 ])("an age reads in %s", async (language, words) => {
   const format = await formatsIn(language);
   expect(format.age(new Date(Date.now() - 80 * 3_600_000).toISOString())).toBe(words);

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { Platform } from "react-native";
 import romanian from "@incotro/locales/ro/permissions.json";
 import english from "@incotro/locales/en/permissions.json";
+import { describeApp } from "../app.config";
 
 const config = JSON.parse(
   execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
@@ -21,6 +22,15 @@ const config = JSON.parse(
 const { android, ios } = config._internal.modResults;
 
 type Element = { $: Record<string, string> };
+
+test("a build without maps keys still hands Google's map a key, since it crashes with none", () => {
+  jest.replaceProperty(process, "env", { GOOGLE_MAPS_IOS_KEY: "" });
+  const key = expect.stringMatching(/./);
+  expect(describeApp("./assets").plugins).toContainEqual([
+    "react-native-maps",
+    { androidGoogleMapsApiKey: key, iosGoogleMapsApiKey: key },
+  ]);
+});
 
 if (Platform.OS === "android") {
   const { manifest } = android.manifest;

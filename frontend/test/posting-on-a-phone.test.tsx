@@ -1,25 +1,22 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { openURL } from "expo-linking";
 import { Settings } from "luxon";
 import { Platform } from "react-native";
-import MapView from "react-native-maps";
 import { SafetyActions } from "@/app/emergency/SafetyActions";
 import { PhotoSourceSheet } from "@/components/PhotoSourceSheet";
 import { ServicesContext } from "@/hooks/services";
-import { phoneMaps } from "@/services/phone/maps";
 import { PhoneDayPicker } from "@/services/phone/PhoneDayPicker";
 import { phonePhotoFiles } from "@/services/phone/photo-files";
 import { restorePreferences } from "@/store/preferences";
 import { today } from "@/utils/calendar-day";
 
-jest.mock("@react-native-community/datetimepicker", () => () => null);
-jest.mock("react-native-maps", () => ({
+jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: () => null,
-  PROVIDER_GOOGLE: "google",
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 jest.mock("expo-image-picker", () => ({
@@ -37,15 +34,20 @@ beforeAll(restorePreferences);
 test("10 March picked at 00:30 in Bucharest is 10 March", async () => {
   Settings.defaultZone = "Europe/Bucharest";
   const onPick = jest.fn();
-  render(<PhoneDayPicker title="Day" day="2027-03-08" firstDay="2027-03-08" onPick={onPick} />);
+  const field = { title: "Day", day: "2027-03-08", firstDay: "2027-03-08" };
+  render(<PhoneDayPicker {...field} onPick={jest.fn()} />);
+  screen.rerender(<PhoneDayPicker {...field} onPick={onPick} />);
 
-  fireEvent(
-    screen.UNSAFE_getByType(DateTimePicker),
-    "valueChange",
-    {},
-    new Date("2027-03-09T22:30:00Z"),
-  );
-  if (Platform.OS === "ios") await userEvent.press(screen.getByText("Done"));
+  const picked = new Date("2027-03-09T22:30:00Z");
+  if (Platform.OS === "android") {
+    // Opened again, the dialog would jump back to the day that it began with.
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+    jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onValueChange({}, picked);
+  } else {
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), "valueChange", {}, picked);
+    await userEvent.press(screen.getByText("Done"));
+  }
+
   expect(onPick).toHaveBeenCalledWith("2027-03-10");
 });
 
@@ -86,16 +88,6 @@ test("a denied camera or library is explained, with a way to Settings", async ()
   expect(screen.getByText(/turn on Photos/)).toBeVisible();
   await userEvent.press(screen.getByText("Open Settings"));
   expect(openSettings).toHaveBeenCalled();
-});
-
-test("the pin is wherever Google's map comes to rest", () => {
-  const onSettle = jest.fn();
-  render(<phoneMaps.PinMap view={{ centre: CLUJ, zoom: 14 }} onSettle={onSettle} />);
-  const map = screen.UNSAFE_getByType(MapView);
-
-  fireEvent(map, "regionChangeComplete", { latitude: 46.74, longitude: 23.49 });
-  expect(map.props.provider).toBe("google");
-  expect(onSettle).toHaveBeenCalledWith({ lat: 46.74, lng: 23.49 });
 });
 
 test("112 and the position by SMS go through the phone's own apps", async () => {

@@ -88,7 +88,7 @@ export function Emergency({ navigation }: ScreenProps<"Emergency">): ReactElemen
     >
       <Column>
         <Call112Button />
-        {!draft.pickup && <PositionFaultBanner fault={position.fault} />}
+        <PositionFaultBanner fault={position.fault} />
         <RouteCard
           from={{
             label: t("common.location"),

@@ -4,8 +4,9 @@ import MapIcon from "lucide-react-native/icons/map";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type Ref } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -22,12 +23,19 @@ import { PositionFaultBanner } from "./PositionFaultBanner";
 
 interface PlaceSearchProps {
   title: string;
+  fieldRef: Ref<TextInput>;
   onPick: (place: PickedPlace) => void;
   onOpenMap: () => void;
   onBack: () => void;
 }
 
-export function PlaceSearch({ title, onPick, onOpenMap, onBack }: PlaceSearchProps): ReactElement {
+export function PlaceSearch({
+  title,
+  fieldRef,
+  onPick,
+  onOpenMap,
+  onBack,
+}: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
@@ -38,12 +46,12 @@ export function PlaceSearch({ title, onPick, onOpenMap, onBack }: PlaceSearchPro
   return (
     <Page title={title} onBack={onBack}>
       <TextField
+        ref={fieldRef}
         label={t("post.place.search")}
         icon={Search}
         value={typed}
         onChangeText={setTyped}
         maxLength={LIMITS.searchLength}
-        autoFocus
         autoCorrect={false}
         enterKeyHint="search"
       />

@@ -11,5 +11,7 @@ interface PositionFaultBannerProps {
 export function PositionFaultBanner({ fault }: PositionFaultBannerProps): ReactElement | null {
   const { t } = useTranslation();
   if (fault === "denied") return <PermissionBanner message={t("post.place.locationDenied")} />;
+  if (fault === "approximate")
+    return <PermissionBanner message={t("post.place.locationApproximate")} />;
   return fault ? <Banner message={t("post.place.locationUnavailable")} /> : null;
 }

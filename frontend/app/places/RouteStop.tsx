@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet } from "react-native";
+import { Modal, StyleSheet, type TextInput } from "react-native";
 import { Column } from "@/components/ui/Column";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -30,6 +30,7 @@ export function RouteStop({
   const { t } = useTranslation();
   const fieldText = useFieldErrorText();
   const [chooser, setChooser] = useState<"search" | "map" | null>(null);
+  const searchField = useRef<TextInput>(null);
   const { name, county, outsideEurope } = usePlaceName(place);
   const problem = outsideEurope ? fieldText("outside_europe") : error;
 
@@ -64,12 +65,15 @@ export function RouteStop({
           animationType="fade"
           statusBarTranslucent
           navigationBarTranslucent
+          // Android opens no keyboard for a field that takes the focus before its dialog shows.
+          onShow={() => searchField.current?.focus()}
           onRequestClose={goBack}
         >
           {chooser === "map" ? (
             <PinPlacer title={label} startAt={place} onPick={pick} onBack={goBack} />
           ) : (
             <PlaceSearch
+              fieldRef={searchField}
               title={label}
               onPick={pick}
               onOpenMap={() => setChooser("map")}

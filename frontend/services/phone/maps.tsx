@@ -1,15 +1,29 @@
 import type { Point } from "@incotro/domain/places";
 import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from "react-native-maps";
+import MapView, {
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type Region,
+} from "react-native-maps";
 import { useColors, useThemeName } from "@/hooks/use-theme";
 import type { Maps, PinMapProps, RoutePreviewProps } from "@/services/maps";
 
 const ROOM_AROUND_ROUTE = 1.8;
 const LEAST_SPAN_DEGREES = 0.05;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function toLatLng({ lat, lng }: Point): LatLng {
   return { latitude: lat, longitude: lng };
+}
+
+/** A region's latitude lies halfway between its edges, which on a Mercator map is below the middle. */
+function middleOf({ latitude, latitudeDelta, longitude }: Region): Point {
+  const height = (lat: number): number => Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
+  const middle = (height(latitude - latitudeDelta / 2) + height(latitude + latitudeDelta / 2)) / 2;
+  return { lat: Math.atan(Math.sinh(middle)) / RADIANS_PER_DEGREE, lng: longitude };
 }
 
 function PinMap({ view, onSettle }: PinMapProps): ReactElement {
@@ -29,7 +43,7 @@ function PinMap({ view, onSettle }: PinMapProps): ReactElement {
       pitchEnabled={false}
       toolbarEnabled={false}
       onPress={({ nativeEvent }) => map.current?.animateCamera({ center: nativeEvent.coordinate })}
-      onRegionChangeComplete={(region) => onSettle({ lat: region.latitude, lng: region.longitude })}
+      onRegionChangeComplete={(region) => onSettle(middleOf(region))}
     />
   );
 }
