@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use } from "react";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, TAB_BAR_HEIGHT } from "@/constants/theme";
 
@@ -9,7 +10,9 @@ export function useIsTabScreen(): boolean {
 
 /** The distance from the screen's lower edge that is clear of the home bar. */
 export function useHomeBarClearance(): number {
-  return Math.max(useSafeAreaInsets().bottom, space.md);
+  // iOS counts a gap into its inset. Android's ends at the very edge of the system's buttons.
+  const gap = Platform.OS === "android" ? space.sm : 0;
+  return Math.max(useSafeAreaInsets().bottom + gap, space.md);
 }
 
 /** The same, and on a tab's screen clear of the floating tab bar too. */

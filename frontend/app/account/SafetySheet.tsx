@@ -10,6 +10,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { showToast } from "@/components/ui/Toasts";
 import { useBlock } from "@/hooks/safety";
+import { useHiding } from "@/hooks/use-hiding";
 import { ReportSheet } from "./ReportSheet";
 
 export interface SafetyTarget {
@@ -34,6 +35,7 @@ export function SafetySheet({
   const { t } = useTranslation();
   const block = useBlock();
   const [reporting, setReporting] = useState(false);
+  const { onHidden, hideThen } = useHiding();
 
   async function askToBlock(blockedId: string): Promise<void> {
     const confirmed = await confirm({
@@ -55,13 +57,13 @@ export function SafetySheet({
   if (reporting || !userId)
     return <ReportSheet subject={subject} subjectId={subjectId} onClose={onClose} />;
   return (
-    <Sheet visible title={t("safety.menu")} onClose={onClose}>
+    <Sheet visible title={t("safety.menu")} onClose={onClose} onHidden={onHidden}>
       <ErrorBanner error={block.error} />
       <ListGroup>
         <ListRow
           icon={Flag}
           label={t(`safety.report.${subject}`)}
-          onPress={() => setReporting(true)}
+          onPress={() => hideThen(() => setReporting(true))}
         />
         <ListRow
           icon={Ban}

@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, type ColorRole } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
+import { useTileWidth } from "@/hooks/use-tile-width";
 
 const SECTIONS = [
   { name: "forYou", screen: "ForYou", icon: Route },
@@ -42,6 +43,7 @@ interface SectionTilesProps {
 export function SectionTiles({ counts, onOpen }: SectionTilesProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const tileWidth = useTileWidth();
   return (
     <View style={styles.grid}>
       {SECTIONS.map(({ name, screen, icon: Icon }) => {
@@ -53,7 +55,7 @@ export function SectionTiles({ counts, onOpen }: SectionTilesProps): ReactElemen
             key={name}
             aria-label={counts ? `${title}: ${count}` : title}
             onPress={() => onOpen(screen)}
-            style={[styles.tile, { backgroundColor: colors[fill] }]}
+            style={[styles.tile, tileWidth, { backgroundColor: colors[fill] }]}
           >
             <Row spread>
               <Text variant="title" color={ink}>
@@ -74,8 +76,6 @@ export function SectionTiles({ counts, onOpen }: SectionTilesProps): ReactElemen
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: {
-    flexBasis: "40%",
-    flexGrow: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.row,

@@ -8,6 +8,7 @@ import { SafetySheet } from "@/app/account/SafetySheet";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { useHiding } from "@/hooks/use-hiding";
 
 interface MessageMenuProps {
   message: Message;
@@ -18,6 +19,7 @@ interface MessageMenuProps {
 export function MessageMenu({ message, canReport, onClose }: MessageMenuProps): ReactElement {
   const { t } = useTranslation();
   const [reporting, setReporting] = useState(false);
+  const { onHidden, hideThen } = useHiding();
 
   function copy(): void {
     void setStringAsync(message.text);
@@ -35,7 +37,7 @@ export function MessageMenu({ message, canReport, onClose }: MessageMenuProps): 
     );
   }
   return (
-    <Sheet visible title={t("chat.message")} onClose={onClose}>
+    <Sheet visible title={t("chat.message")} onClose={onClose} onHidden={onHidden}>
       <ListGroup>
         {message.text !== "" && <ListRow icon={Copy} label={t("chat.copy")} onPress={copy} />}
         {canReport && (
@@ -43,7 +45,7 @@ export function MessageMenu({ message, canReport, onClose }: MessageMenuProps): 
             icon={Flag}
             tone="danger"
             label={t("safety.menu")}
-            onPress={() => setReporting(true)}
+            onPress={() => hideThen(() => setReporting(true))}
           />
         )}
       </ListGroup>

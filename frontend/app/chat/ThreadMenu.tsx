@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { useHiding } from "@/hooks/use-hiding";
 import { useThreadTitles } from "./use-thread-titles";
 
 interface ThreadMenuProps {
@@ -22,6 +23,7 @@ export function ThreadMenu({ thread }: ThreadMenuProps): ReactElement {
   const navigation = useNavigation();
   const { topic } = useThreadTitles(thread);
   const [sheet, setSheet] = useState<"menu" | "safety" | null>(null);
+  const { onHidden, hideThen } = useHiding();
   const { requestId, side, other } = thread;
   const close = (): void => setSheet(null);
 
@@ -39,7 +41,7 @@ export function ThreadMenu({ thread }: ThreadMenuProps): ReactElement {
   return (
     <>
       <IconButton icon={Ellipsis} label={t("chat.options")} onPress={() => setSheet("menu")} />
-      <Sheet visible={sheet === "menu"} title={topic} onClose={close}>
+      <Sheet visible={sheet === "menu"} title={topic} onClose={close} onHidden={onHidden}>
         <ListGroup>
           {requestId && (
             <ListRow
@@ -55,7 +57,7 @@ export function ThreadMenu({ thread }: ThreadMenuProps): ReactElement {
             icon={Flag}
             tone="danger"
             label={t("safety.menu")}
-            onPress={() => setSheet("safety")}
+            onPress={() => hideThen(() => setSheet("safety"))}
           />
         </ListGroup>
       </Sheet>

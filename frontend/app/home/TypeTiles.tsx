@@ -8,6 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { requestTypeIcons } from "@/constants/icons";
 import { radius, space } from "@/constants/theme";
 import { themedStyles, useColors } from "@/hooks/use-theme";
+import { useTileWidth } from "@/hooks/use-tile-width";
 
 interface TypeTilesProps {
   onPick: (type: RequestType) => void;
@@ -16,6 +17,7 @@ interface TypeTilesProps {
 export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const tileWidth = useTileWidth();
   const styles = useStyles();
 
   return (
@@ -27,7 +29,7 @@ export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
         {REQUEST_TYPES.map((type) => {
           const Icon = requestTypeIcons[type];
           return (
-            <Touchable key={type} onPress={() => onPick(type)} style={styles.tile}>
+            <Touchable key={type} onPress={() => onPick(type)} style={[styles.tile, tileWidth]}>
               <Icon size={28} color={colors.accent} />
               <Text variant="label" color="onHero">
                 {t(`terms.requestType.${type}`)}
@@ -43,8 +45,6 @@ export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   tile: {
-    flexGrow: 1,
-    flexBasis: "40%",
     justifyContent: "space-between",
     gap: space.md,
     paddingVertical: space.lg,

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, space, tones, TOUCH_TARGET, type Tone } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTone } from "@/hooks/use-theme";
 import { Column } from "./Column";
 import { Text } from "./Text";
@@ -29,10 +30,12 @@ export function Banner({
   const { fill, border, text } = useTone(tone);
   const color = tones[tone].text;
   const Icon = icon ?? toneIcons[tone];
+  const isAlert = tone === "danger";
+  useAnnouncement(isAlert ? [title, message].join("\n") : undefined);
   return (
     <View
-      role={tone === "danger" ? "alert" : undefined}
-      aria-live="polite"
+      role={isAlert ? "alert" : undefined}
+      aria-live={isAlert ? undefined : "polite"}
       style={[styles.banner, { backgroundColor: fill, borderColor: border }]}
     >
       <Icon size={20} color={text} />

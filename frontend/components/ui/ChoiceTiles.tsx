@@ -1,15 +1,17 @@
 import type { ReactElement } from "react";
 import { radius, space } from "@/constants/theme";
 import { themedStyles, useColors } from "@/hooks/use-theme";
+import { useTileWidth } from "@/hooks/use-tile-width";
 import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
 import type { ChoiceProps } from "./types";
 
 export function ChoiceTiles<Value>(props: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
+  const tileWidth = useTileWidth();
   const styles = useStyles();
   return (
-    <RadioGroup {...props} styles={styles}>
+    <RadioGroup {...props} styles={{ ...styles, option: { ...styles.option, ...tileWidth } }}>
       {({ icon: Icon, label, hint }, picked) => (
         <>
           {Icon && <Icon size={26} color={picked ? colors.primary : colors.textMuted} />}
@@ -30,8 +32,6 @@ export function ChoiceTiles<Value>(props: ChoiceProps<Value>): ReactElement {
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   option: {
-    flexBasis: "40%",
-    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 6,

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 import { space } from "@/constants/theme";
+import { useHiding } from "@/hooks/use-hiding";
 import { useIsNewest } from "@/hooks/use-is-newest";
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -44,9 +45,12 @@ export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const isNewest = useIsNewest("confirmationHosts");
   const asked = useConfirmations((state) => state.asked);
+  const { onHidden, hideThen } = useHiding();
   if (!asked || !isNewest) return null;
+
+  const answer = (confirmed: boolean): void => hideThen(() => asked.answer(confirmed));
   return (
-    <Overlay label={asked.title} onClose={() => asked.answer(false)}>
+    <Overlay label={asked.title} onClose={() => answer(false)} onHidden={onHidden}>
       <View style={styles.frame}>
         <Card style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -63,12 +67,12 @@ export function ConfirmationHost(): ReactElement | null {
             <Button
               label={asked.confirmLabel}
               variant={asked.destructive ? "danger" : "primary"}
-              onPress={() => asked.answer(true)}
+              onPress={() => answer(true)}
             />
             <Button
               label={asked.cancelLabel ?? t("common.notNow")}
               variant="ghost"
-              onPress={() => asked.answer(false)}
+              onPress={() => answer(false)}
             />
           </Column>
         </Card>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { space } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { Column } from "./Column";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -24,6 +25,7 @@ export function Field({
   style,
   children,
 }: FieldProps): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap={space.sm} style={style}>
       {!hideLabel && (

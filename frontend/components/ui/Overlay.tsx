@@ -6,11 +6,13 @@ import { themedStyles } from "@/hooks/use-theme";
 interface OverlayProps {
   label: string;
   onClose: () => void;
+  /** From `useHiding`. */
+  onHidden?: () => void;
   children: ReactNode;
 }
 
 /** Dims the screen behind a dialog. A tap outside, or the system's back, closes it. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ label, onClose, onHidden, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const isOnTop = useIsNewest("overlays");
   return (
@@ -20,6 +22,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       navigationBarTranslucent
       aria-label={label}
       aria-hidden={!isOnTop}
+      visible={!onHidden}
+      onDismiss={onHidden}
       onRequestClose={onClose}
     >
       <View

@@ -18,6 +18,8 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** From `useHiding`, for a sheet that gives way to another. */
+  onHidden?: () => void;
   children: ReactNode;
   /** Stays above the scrolling body. With one, the sheet keeps its full height. */
   toolbar?: ReactNode;
@@ -34,6 +36,7 @@ export function Sheet({
   visible,
   title,
   onClose,
+  onHidden,
   children,
   toolbar,
   footer,
@@ -44,7 +47,7 @@ export function Sheet({
   const clearance = useHomeBarClearance();
   if (!visible) return null;
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose} onHidden={onHidden}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={space.md - clearance}

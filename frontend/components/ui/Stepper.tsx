@@ -2,7 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { space } from "@/constants/theme";
 import { Field } from "./Field";
 import { IconButton } from "./IconButton";
@@ -22,6 +22,12 @@ interface StepperProps {
 export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { label } = frame;
+
+  function stepTo(next: number): void {
+    onChange(next);
+    AccessibilityInfo.announceForAccessibility(String(next));
+  }
+
   return (
     <Field {...frame} hideLabel>
       <Row role="group" aria-label={label} gap={space.xs}>
@@ -32,7 +38,7 @@ export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): 
           icon={Minus}
           label={t("common.decrease", { label })}
           disabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => stepTo(value - 1)}
         />
         <Text aria-live="polite" variant="section" center style={styles.value}>
           {value}
@@ -41,7 +47,7 @@ export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): 
           icon={Plus}
           label={t("common.increase", { label })}
           disabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => stepTo(value + 1)}
         />
       </Row>
     </Field>

@@ -59,6 +59,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.placeholder}
+          maxFontSizeMultiplier={large ? 1.3 : 2}
           cursorColor={colors.primary}
           onFocus={(event) => {
             setFocused(true);
