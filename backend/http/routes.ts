@@ -77,6 +77,7 @@ export function serveRoutes(
     const handle = routes[name] as (ctx: Context, call: object) => unknown;
     const { method, path } = splitEndpointName(name);
     const access = accessOf(method, endpoint);
+    const isPersonal = access !== "public" || method !== "GET";
 
     app.route({
       method,
@@ -87,7 +88,7 @@ export function serveRoutes(
       serializerCompiler: () => (answer) => JSON.stringify(answer),
       async onRequest(http, reply) {
         // A phone's own HTTP cache would keep answers on disk after the user has signed out.
-        void reply.header("cache-control", "no-store");
+        if (isPersonal) void reply.header("cache-control", "no-store");
         const token = /^Bearer (.+)/i.exec(http.headers.authorization ?? "")?.[1];
         if (access !== "public") http.viewer = await admit(ctx, token, access);
         if (method === "GET") return;
