@@ -6,12 +6,13 @@ import { useEffect, useState, type ReactElement } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashGuard } from "@/app/navigation/CrashGuard";
+import { followLinks } from "@/app/navigation/links";
 import { Navigation } from "@/app/navigation/Navigation";
 import { ConfirmationHost } from "@/components/ui/Confirmation";
 import { Toasts } from "@/components/ui/Toasts";
 import { fontFiles } from "@/constants/font-files";
 import { ServicesContext } from "@/hooks/services";
-import { restoreAccount } from "@/services/account";
+import { dropEndedTokens, restoreAccount } from "@/services/account";
 import { setServerUrl } from "@/services/api";
 import { watchConnectivity } from "@/services/connectivity";
 import { queryClient } from "@/services/query-client";
@@ -42,8 +43,12 @@ export function App({ services }: AppProps): ReactElement | null {
   }, [services]);
 
   useEffect(() => {
-    if (restored) SplashScreen.hide();
+    if (!restored) return;
+    SplashScreen.hide();
+    return followLinks();
   }, [restored]);
+
+  useEffect(() => dropEndedTokens(services), [services]);
 
   if (!restored) return null;
   return (

@@ -62,7 +62,7 @@ test("lists and details already seen stay readable offline after a restart, and 
   await expect.poll(() => storedOn(page)).toContain("forklift");
   await goOffline(page);
   // Twice, since the refreshes that fail in the first run must not spoil what is stored.
-  for (const _restart of [1, 2]) {
+  for (let restarts = 0; restarts < 2; restarts++) {
     await page.reload();
     await lookAround();
   }
@@ -93,6 +93,7 @@ test("a token that stops working asks for a sign-in, and loses nothing that was 
   await goOnline(page);
 
   await tap(page, t("signIn.welcome.email"));
+  expect(await storedOn(page)).not.toContain(customer.token);
   const code = await askForCode(page, { server, t }, customer.email);
   await field(page, t("signIn.code.label")).fill(code);
   await expect(page.getByRole("tab", { name: t("common.tabs.home") })).toBeVisible();

@@ -31,11 +31,18 @@ export async function signIn(services: Services, { token, user }: SignedIn): Pro
   useSession.setState({ token, user, setupDone: returning && previous.setupDone });
 }
 
+/** Removes the stored token when a session ends, by signing out or by a 401. Returns how to stop. */
+export function dropEndedTokens({ tokenStore }: Services): () => void {
+  return useSession.subscribe(({ token }, before) => {
+    if (before.token && !token) void tokenStore.remove();
+  });
+}
+
 /** Signs out on this device, and leaves nothing of the account on it. */
 export async function forgetAccount(services: Services): Promise<void> {
   useSession.setState(NO_SESSION);
   useOutboxStore.setState({ items: [] });
-  await Promise.all([services.tokenStore.remove(), eraseAccountData(services)]);
+  await eraseAccountData(services);
 }
 
 async function eraseAccountData({ photoFiles }: Services): Promise<void> {

@@ -45,6 +45,7 @@ export function UnsentMessage({ item, canRetry, onOpenPhoto }: UnsentMessageProp
         }
         delivery={delivery}
         onOpenPhoto={onOpenPhoto}
+        onPress={askToDiscard}
       />
       {item.refusal && (
         <>

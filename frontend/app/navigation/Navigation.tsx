@@ -9,7 +9,6 @@ import { shallow } from "zustand/shallow";
 import { useColors, useThemeName } from "@/hooks/use-theme";
 import { stageOf, useSession } from "@/store/session";
 import { AccountConnection } from "./AccountConnection";
-import { followLinks } from "./links";
 import { RootStack } from "./RootStack";
 
 export function Navigation(): ReactElement {
@@ -23,8 +22,6 @@ export function Navigation(): ReactElement {
     fonts: DefaultTheme.fonts,
     colors: { primary, text, border, background: page, card: surface, notification: emergency },
   };
-
-  useEffect(() => followLinks(), []);
 
   useEffect(() => {
     if (!mounted || stage !== "ready" || !destination) return;

@@ -22,6 +22,7 @@ interface CargoFieldsProps {
 
 function VehicleFields({ form }: CargoFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { changeDetails } = form;
   return (
     <Card>
       <DetailInput form={form} name="make" label={t("post.cargo.make")} autoCapitalize="words" />
@@ -33,13 +34,13 @@ function VehicleFields({ form }: CargoFieldsProps): ReactElement {
           { value: false, label: t("common.no") },
         ]}
         value={form.draft.details.runs}
-        onChange={(runs) => form.changeDetails({ runs })}
+        onChange={(runs) => changeDetails({ runs })}
       />
       <Segmented
         label={t("common.cargo.service")}
         options={VEHICLE_SERVICES.map((value) => ({ value, label: t(`terms.service.${value}`) }))}
         value={form.draft.details.service}
-        onChange={(service) => form.changeDetails({ service })}
+        onChange={(service) => changeDetails({ service })}
       />
     </Card>
   );

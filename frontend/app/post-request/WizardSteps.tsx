@@ -18,6 +18,7 @@ interface StepProps {
 
 function WhatStep({ form }: StepProps): ReactElement {
   const { t } = useTranslation();
+  const { change } = form;
   return (
     <>
       <ChoiceTiles
@@ -28,7 +29,7 @@ function WhatStep({ form }: StepProps): ReactElement {
           icon: requestTypeIcons[value],
         }))}
         value={form.draft.type}
-        onChange={(type) => form.change({ type })}
+        onChange={(type) => change({ type })}
         error={form.errorAt("type")}
       />
       <CargoFields form={form} />
