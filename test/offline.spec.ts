@@ -7,7 +7,7 @@ import { askForCode, field, tap } from "./support/sign-in";
 
 const storedOn = (page: Page) => page.evaluate(() => Object.values(localStorage).join());
 
-test("a request finished offline is kept, with its photos and across a restart, and published on reconnecting", async ({
+test("check 12: a request finished offline is kept, with its photos and across a restart, and published on reconnecting", async ({
   server,
   open,
   t,
