@@ -2,12 +2,13 @@ import { selectionAsync } from "expo-haptics";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { CountBadge } from "@/components/ui/CountBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, TAB_BAR_HEIGHT, TOUCH_TARGET } from "@/constants/theme";
 import { useHomeBarClearance } from "@/hooks/use-bottom-clearance";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { themedStyles, useColors } from "@/hooks/use-theme";
 
 interface Tab {
@@ -26,15 +27,13 @@ interface FloatingTabBarProps {
   tabs: Tab[];
 }
 
-/** On a narrower phone, five full-size targets leave no room for a word. */
-const WIDTH_FOR_LABEL = 360;
-
 export function FloatingTabBar({ tabs }: FloatingTabBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const bottom = useHomeBarClearance();
-  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_LABEL;
+  // On a narrow phone, five full-size targets leave no room for a word.
+  const hasRoom = !useIsNarrow();
   return (
     <View role="navigation" style={[styles.frame, { bottom }]}>
       <View role="tablist" style={styles.bar}>

@@ -105,6 +105,24 @@ const dark: Palette = {
 
 export const palettes: Record<"light" | "dark", Palette> = { light, dark };
 
+/** From `hero` to `page`, eased and by way of green: a straight blend has hard edges and turns grey. */
+export const heroFades = {
+  light: [
+    light.hero,
+    "#14432B",
+    "#205439",
+    "#356C4E",
+    "#508769",
+    "#70A489",
+    "#94BEAA",
+    "#B7D5CA",
+    "#D7E7E5",
+    "#EDF2F8",
+    light.page,
+  ],
+  dark: [dark.hero, "#13422B", "#0F3523", "#0B2619", "#081911", dark.page],
+} as const;
+
 export const tones = {
   neutral: { fill: "inset", border: "border", text: "textMuted" },
   brand: { fill: "primarySoft", border: "primarySoft", text: "primary" },

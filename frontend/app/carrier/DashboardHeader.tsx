@@ -20,7 +20,7 @@ export function DashboardHeader({ carrier, onSettings }: DashboardHeaderProps): 
   return (
     <Row>
       <Column grow gap={space.xs}>
-        <Text role="heading" variant="heading" color="onHero" numberOfLines={1}>
+        <Text role="heading" variant="heading" color="onHero" numberOfLines={2}>
           {carrier.companyName}
         </Text>
         <Row wrap gap={space.sm}>

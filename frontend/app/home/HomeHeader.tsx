@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, TOUCH_TARGET } from "@/constants/theme";
 import { useMe } from "@/hooks/me";
 import { useFormat } from "@/hooks/use-format";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { themedStyles, useColors } from "@/hooks/use-theme";
 
 export function HomeHeader(): ReactElement {
@@ -18,6 +19,7 @@ export function HomeHeader(): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { displayName, county } = useMe();
 
   return (
@@ -25,9 +27,9 @@ export function HomeHeader(): ReactElement {
       <Column grow gap={0}>
         <Text
           role="heading"
-          variant="heading"
+          variant={isNarrow ? "strong" : "heading"}
           color="onHero"
-          numberOfLines={1}
+          numberOfLines={2}
           adjustsFontSizeToFit
           minimumFontScale={0.75}
         >

@@ -4,10 +4,10 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "@/constants/theme";
+import { heroFades, space } from "@/constants/theme";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
-import { themedStyles, useColors } from "@/hooks/use-theme";
+import { themedStyles, useThemeName } from "@/hooks/use-theme";
 import { OfflineNotice } from "./OfflineNotice";
 
 interface HeroPageProps {
@@ -21,7 +21,7 @@ interface HeroPageProps {
 }
 
 export function HeroPage({ header, hero, children, onRefresh }: HeroPageProps): ReactElement {
-  const colors = useColors();
+  const fade = heroFades[useThemeName()];
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
@@ -40,7 +40,7 @@ export function HeroPage({ header, hero, children, onRefresh }: HeroPageProps): 
       >
         {hero ? <View style={styles.hero}>{hero}</View> : null}
         <View style={[styles.body, { paddingBottom: clearance + space.md }]}>
-          <LinearGradient colors={[colors.hero, colors.page]} style={styles.fade} />
+          <LinearGradient colors={fade} style={styles.fade} />
           {children}
         </View>
       </ScrollView>
@@ -66,5 +66,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.hero,
   },
   body: { flexGrow: 1, gap: space.section, paddingHorizontal: space.gutter, paddingTop: space.md },
-  fade: { position: "absolute", top: -1, left: 0, right: 0, height: 110 },
+  fade: { position: "absolute", top: -1, left: 0, right: 0, height: 160 },
 }));

@@ -31,6 +31,7 @@ export function PagedList<Item>({
   const clearance = useBottomClearance();
   const refreshControl = usePullToRefresh(() => query.refetch());
   const { items } = query;
+  const hasAnswer = query.data !== undefined || Boolean(query.error);
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -56,10 +57,8 @@ export function PagedList<Item>({
         </Column>
       }
       ListEmptyComponent={
-        <View style={styles.row}>
-          <QueryView query={query}>
-            {() => <View style={!header && styles.lowered}>{empty}</View>}
-          </QueryView>
+        <View style={[styles.row, !header && hasAnswer && styles.lowered]}>
+          <QueryView query={query}>{() => empty}</QueryView>
         </View>
       }
       ListFooterComponent={

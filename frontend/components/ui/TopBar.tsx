@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space, TOUCH_TARGET } from "@/constants/theme";
 import { useIsTabScreen } from "@/hooks/use-bottom-clearance";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { Column } from "./Column";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -23,6 +24,7 @@ export function TopBar({ title, subtitle, action, onBack }: TopBarProps): ReactE
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const isTabScreen = useIsTabScreen();
+  const titleVariant = useIsNarrow() ? "section" : "heading";
   const leave = !isTabScreen && navigation?.canGoBack() ? () => navigation.goBack() : null;
   const goBack = onBack === undefined ? leave : onBack;
   return (
@@ -32,7 +34,7 @@ export function TopBar({ title, subtitle, action, onBack }: TopBarProps): ReactE
       </View>
       <Column grow gap={0}>
         {title ? (
-          <Text role="heading" variant="heading" center numberOfLines={2}>
+          <Text role="heading" variant={titleVariant} center numberOfLines={2}>
             {title}
           </Text>
         ) : null}
