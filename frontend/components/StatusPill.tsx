@@ -1,6 +1,7 @@
 import type { OfferStatus } from "@incotro/domain/negotiation";
 import type { RequestStatus } from "@incotro/domain/requests";
 import type { Trip } from "@incotro/domain/trips";
+import CircleDot from "lucide-react-native/icons/circle-dot";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pill } from "@/components/ui/Pill";
@@ -30,7 +31,8 @@ const statusTones: Record<StatusPillProps["status"], Tone> = {
 
 export function StatusPill({ of, status, wide }: StatusPillProps): ReactElement {
   const { t } = useTranslation();
-  const look = { tone: statusTones[status], wide };
+  // Without its dot, a wide "Open" passes for a button.
+  const look = { tone: statusTones[status], wide, icon: wide ? CircleDot : undefined };
   if (of === "offer") return <Pill {...look} label={t(`terms.offerStatus.${status}`)} />;
   if (of === "trip") return <Pill {...look} label={t(`terms.tripStatus.${status}`)} />;
   return <Pill {...look} label={t(`terms.requestStatus.${status}`)} />;

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueuedRequestCard } from "@/app/requests/QueuedRequestCard";
 import { LiveTripCard } from "@/components/LiveTripCard";
+import { Column } from "@/components/ui/Column";
 import { HeroPage } from "@/components/ui/HeroPage";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
@@ -28,25 +29,27 @@ export function Home(): ReactElement {
       hero={<TypeTiles onPick={(type) => navigate("PostRequest", { type })} />}
       onRefresh={() => Promise.all([requests.refetch(), trips.refetch()])}
     >
-      {queued.map((item) => (
-        <QueuedRequestCard key={item.id} item={item} />
-      ))}
-      {trips.items.map((trip) => (
-        <LiveTripCard
-          key={trip.id}
-          trip={trip}
-          onPress={() => navigate("TripTracker", { tripId: trip.id })}
-        />
-      ))}
-      <UnfinishedDraft />
-      <ListGroup>
-        <ListRow
-          icon={Truck}
-          label={t("home.trucks")}
-          hint={t("home.trucksHint")}
-          onPress={() => navigate("AvailableTrucks")}
-        />
-      </ListGroup>
+      <Column>
+        {queued.map((item) => (
+          <QueuedRequestCard key={item.id} item={item} />
+        ))}
+        {trips.items.map((trip) => (
+          <LiveTripCard
+            key={trip.id}
+            trip={trip}
+            onPress={() => navigate("TripTracker", { tripId: trip.id })}
+          />
+        ))}
+        <UnfinishedDraft />
+        <ListGroup>
+          <ListRow
+            icon={Truck}
+            label={t("home.trucks")}
+            hint={t("home.trucksHint")}
+            onPress={() => navigate("AvailableTrucks")}
+          />
+        </ListGroup>
+      </Column>
       <MyRequests query={requests} />
     </HeroPage>
   );

@@ -1,16 +1,19 @@
 import { allowedActions, type OfferAction } from "@incotro/domain/negotiation";
 import type { Offer } from "@incotro/domain/offers";
 import { useNavigation } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, type ButtonVariant } from "@/components/ui/Button";
 import { confirm } from "@/components/ui/Confirmation";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { space } from "@/constants/theme";
 import { useAcceptOffer, useEndOffer } from "@/hooks/offers";
 import { useErrorText } from "@/hooks/use-error-text";
 import { useFailureToast } from "@/hooks/use-failure-toast";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useOfferWords } from "@/hooks/use-offer-words";
 import { AgreeSheet } from "./AgreeSheet";
 import { CounterSheet } from "./CounterSheet";
@@ -38,6 +41,7 @@ export function OfferActions({ offer, compact }: OfferActionsProps): ReactElemen
   const errorText = useErrorText();
   const showFailure = useFailureToast();
   const pickupHasPassed = usePickupHasPassed(offer);
+  const isNarrow = useIsNarrow();
   const accept = useAcceptOffer();
   const end = useEndOffer(offer);
   const [sheet, setSheet] = useState<"agree" | "counter" | null>(null);
@@ -61,23 +65,29 @@ export function OfferActions({ offer, compact }: OfferActionsProps): ReactElemen
 
   const actions = allowedActions(offer, offer.side);
   if (actions.length === 0) return null;
+  const isCrowded = compact && isNarrow && actions.length > 2;
   return (
     <>
       <Row wrap gap={compact ? space.xs : space.sm} style={styles.buttons}>
         {actions.map((action) => {
+          const button = {
+            label: t(`offers.action.${action}`),
+            onPress: () => void take(action).catch(showFailure),
+          };
+          if (isCrowded && VARIANTS[action] === "dangerSoft")
+            return <IconButton key={action} {...button} icon={X} disabled={end.isPending} />;
           const isTooLate = action === "accept" && pickupHasPassed;
           const hasOwnLine = isTooLate || (!compact && VARIANTS[action] === "primary");
           return (
             <Button
               key={action}
-              label={t(`offers.action.${action}`)}
+              {...button}
               variant={VARIANTS[action]}
               compact={compact ?? !hasOwnLine}
               busy={
                 action === "accept" ? accept.isPending : end.isPending && end.variables === action
               }
               disabledReason={isTooLate ? errorText("offer_dates_passed") : undefined}
-              onPress={() => void take(action).catch(showFailure)}
               style={hasOwnLine ? styles.wholeLine : styles.share}
             />
           );

@@ -1,6 +1,7 @@
 import type { Offer } from "@incotro/domain/offers";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { OfferStanding } from "@/components/OfferStanding";
 import { VerifiedBadge } from "@/components/VerifiedBadge";
 import { Avatar } from "@/components/ui/Avatar";
@@ -12,7 +13,6 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
 import { useOfferWords } from "@/hooks/use-offer-words";
-import { themedStyles } from "@/hooks/use-theme";
 
 interface OfferRowProps {
   offer: Offer;
@@ -21,7 +21,6 @@ interface OfferRowProps {
 
 export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const words = useOfferWords(offer);
   const { carrier } = offer;
   const hasMoved = offer.status !== "pending" || offer.stage !== "customer_turn";
@@ -39,30 +38,32 @@ export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
           </Row>
         </Column>
       </Row>
-      <Column gap={2}>
+      <Column gap={space.xs}>
         {offer.history.at(-1)?.by === "customer" && (
           <Text variant="overline">{t("offers.priceOf.you")}</Text>
         )}
-        <Row wrap gap={space.sm} style={styles.amounts}>
-          <Text variant="title">{words.price}</Text>
-          <Text variant="small">{words.converted}</Text>
+        <Row spread wrap gap={space.sm} rowGap={2}>
+          <Row wrap gap={space.sm} style={styles.amounts}>
+            <Text variant="title">{words.price}</Text>
+            <Text variant="small">{words.converted}</Text>
+          </Row>
+          {(hasMoved || offer.bestBy.length > 0) && (
+            <Row wrap gap={6} style={styles.marks}>
+              {offer.bestBy.map((sort) => (
+                <Pill key={sort} tone="brand" label={t(`offers.best.${sort}`)} />
+              ))}
+              {hasMoved && <OfferStanding offer={offer} />}
+            </Row>
+          )}
         </Row>
         <Text variant="small">{words.timing}</Text>
       </Column>
-      {(hasMoved || offer.bestBy.length > 0) && (
-        <Row wrap gap={6} style={styles.marks}>
-          {offer.bestBy.map((sort) => (
-            <Pill key={sort} tone="brand" label={t(`offers.best.${sort}`)} />
-          ))}
-          {hasMoved && <OfferStanding offer={offer} />}
-        </Row>
-      )}
     </Card>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.lg },
-  amounts: { alignItems: "baseline", rowGap: 0 },
-  marks: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.inset },
-}));
+  amounts: { alignItems: "baseline", rowGap: 0, flexShrink: 1 },
+  marks: { flexShrink: 1 },
+});

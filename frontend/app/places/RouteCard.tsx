@@ -56,11 +56,12 @@ const useStyles = themedStyles((colors) => ({
   rail: { width: 18, alignItems: "center", gap: space.xs },
   railToNext: { marginBottom: space.xs - space.section },
   dot: {
-    width: 12,
-    height: 12,
-    marginTop: 2,
+    width: 14,
+    height: 14,
+    marginTop: 1,
+    borderWidth: 4,
+    borderColor: colors.primary,
     borderRadius: radius.full,
-    backgroundColor: colors.primary,
   },
   swap: { position: "absolute", right: 0, bottom: (space.section - TOUCH_TARGET) / 2 },
 }));

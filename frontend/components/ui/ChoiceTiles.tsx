@@ -33,7 +33,6 @@ const useStyles = themedStyles((colors) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   option: {
     alignItems: "center",
-    justifyContent: "center",
     gap: 6,
     paddingHorizontal: 6,
     paddingVertical: space.lg,
