@@ -66,7 +66,7 @@ test("check 6: accepting one of two compared offers declines the other, and show
   const winner = await open(sooner, offerScreen(soon));
 
   const rows = buyer.getByRole("button", { name: /SRL/ });
-  await expect(rows).toHaveText([/Trans Rapid.*Cheapest/, /Iute Cargo.*€250.*1,250.*Soonest/]);
+  await expect(rows).toHaveText([/Trans Rapid.*Cheapest/, /Iute Cargo.*€250.*1,250.*Earliest/]);
   await buyer.getByRole("radio", { name: t("offers.sort.pickup") }).click();
   await expect(rows).toHaveText([/Iute Cargo/, /Trans Rapid/]);
 

@@ -42,7 +42,7 @@ export function useCargoWords({ type, details }: Cargo): CargoWords {
       const sides = [lengthCm, widthCm, heightCm].map(format.number).join(" × ");
       const facts = [
         { label: t("common.cargo.weight"), value: weight },
-        { label: t("common.cargo.size"), value: t("common.cargo.cm", { value: sides }) },
+        { label: t("common.cargo.dimensions"), value: t("common.cargo.cm", { value: sides }) },
         {
           label: t("common.cargo.pallets"),
           value: pallets > 0 ? format.number(pallets) : undefined,
