@@ -69,7 +69,7 @@ test("check 2: freight posted in three steps is open, with both photos and a ref
   expect(request).toMatchObject({
     details: { weightKg: 1200.5 },
     pickup: { label: "Cluj-Napoca", address: "Str. Horea 4" },
-    dropoff: { label: "Iași" },
+    dropoff: { label: "Iași", address: "str. Palat 1" },
     description: "Two crates of tiles",
   });
   const stored = await (await fetch(request.photos[0])).arrayBuffer();

@@ -51,7 +51,7 @@ export function RequestRow({ request, onPress, children }: RequestRowProps): Rea
       <RouteLine from={request.pickup} to={request.dropoff} />
       <Row spread wrap gap={space.sm} style={styles.foot}>
         <Text variant="small" style={styles.shrink}>
-          {request.distanceKm === null ? when : `${when} · ${format.km(request.distanceKm)}`}
+          {request.distanceKm ? `${when} · ${format.km(request.distanceKm)}` : when}
         </Text>
         {children ? (
           <Row wrap gap={6} style={styles.shrink}>

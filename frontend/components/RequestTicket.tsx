@@ -27,7 +27,7 @@ export function RequestTicket({ request }: RequestTicketProps): ReactElement {
         label={t("terms.when")}
         value={request.urgent ? t("terms.now") : format.dayRange(request.dateFrom, request.dateTo)}
       />
-      {distanceKm !== null && (
+      {distanceKm !== null && distanceKm > 0 && (
         <Fact
           label={t("terms.distance")}
           value={format.km(distanceKm)}

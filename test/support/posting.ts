@@ -35,7 +35,7 @@ export function posting(page: Page, t: Fixtures["t"]) {
     await openStop("pickup");
     await searchFor("cluj napoca", "Cluj-Napoca");
     await openStop("dropoff");
-    await searchFor("Iaşi", "Iași");
+    await searchFor("str. Palat 1, Iaşi", "Iași");
     await page.getByText(t("post.when.tomorrow"), { exact: true }).click();
   }
 

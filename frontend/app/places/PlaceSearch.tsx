@@ -18,13 +18,13 @@ import { usePlaceSearch } from "@/hooks/places";
 import { useCurrentPosition } from "@/hooks/use-current-position";
 import { useFormat } from "@/hooks/use-format";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { coordinatesOf, type PickedPlace } from "@/utils/picked-place";
+import { coordinatesOf, streetIn, type PickedPlace } from "@/utils/picked-place";
 import { PositionFaultBanner } from "./PositionFaultBanner";
 
 interface PlaceSearchProps {
   title: string;
   fieldRef: Ref<TextInput>;
-  onPick: (place: PickedPlace) => void;
+  onPick: (place: PickedPlace, typedStreet?: string) => void;
   onOpenMap: () => void;
   onBack: () => void;
 }
@@ -74,7 +74,7 @@ export function PlaceSearch({
                     icon={MapPin}
                     label={place.label}
                     hint={format.region(place.county ?? place.country)}
-                    onPress={() => onPick(place)}
+                    onPress={() => onPick(place, streetIn(typed, place))}
                   />
                 ))}
               </ListGroup>

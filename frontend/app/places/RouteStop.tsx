@@ -17,7 +17,7 @@ export interface RouteStopProps {
   place: PickedPlace | null | undefined;
   placeholder?: string;
   error?: string;
-  onChange: (place: PickedPlace) => void;
+  onChange: (place: PickedPlace, typedStreet?: string) => void;
 }
 
 export function RouteStop({
@@ -35,9 +35,9 @@ export function RouteStop({
   const problem = outsideEurope ? fieldText("outside_europe") : error;
 
   const goBack = (): void => setChooser(chooser === "map" ? "search" : null);
-  function pick(picked: PickedPlace): void {
+  function pick(picked: PickedPlace, typedStreet?: string): void {
     setChooser(null);
-    onChange(picked);
+    onChange(picked, typedStreet);
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RouteCard } from "@/app/places/RouteCard";
 import type { RouteStopProps } from "@/app/places/RouteStop";
 import { RouteMap } from "@/components/RouteMap";
+import { Banner } from "@/components/ui/Banner";
 import { Column } from "@/components/ui/Column";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -23,13 +24,14 @@ export function RouteFields({ form: { draft, change, errorAt } }: RouteFieldsPro
   const isJourney = draft.type !== "assistance";
   const { pickup } = draft;
   const dropoff = isJourney ? draft.dropoff : null;
+  const km = pickup && dropoff ? routeKm(pickup, dropoff) : null;
 
   const stop = (end: End): RouteStopProps => ({
     label: t(isJourney ? `common.${end}` : "common.location"),
     place: draft[end],
     error: errorAt(end),
     // Moving the pin keeps the street line that was typed for it.
-    onChange: (place) => change({ [end]: { address: draft[end]?.address, ...place } }),
+    onChange: (place, address = draft[end]?.address) => change({ [end]: { ...place, address } }),
   });
 
   return (
@@ -44,9 +46,10 @@ export function RouteFields({ form: { draft, change, errorAt } }: RouteFieldsPro
         <RouteCard from={stop("pickup")} />
       )}
       {pickup && <RouteMap from={pickup} to={dropoff} />}
-      {pickup && dropoff && (
+      {km === 0 && <Banner message={t("post.sameSpot")} />}
+      {km !== null && km > 0 && (
         <Text variant="label" color="heading" center>
-          {t("post.straightLine", { distance: format.km(routeKm(pickup, dropoff)) })}
+          {t("post.straightLine", { distance: format.km(km) })}
         </Text>
       )}
     </Column>
