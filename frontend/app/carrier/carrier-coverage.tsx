@@ -1,4 +1,5 @@
 import { coverageChanges, type CarrierProfile } from "@incotro/domain/carriers";
+import type { CountyCode } from "@incotro/domain/regions";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
@@ -58,6 +59,12 @@ function CoverageForm({ carrier, onSaved }: CoverageFormProps): ReactElement {
   const vehicleTypes = useFormChoice(form.control, "vehicleTypes");
   const submit = useFormSaving(form, save, onSaved);
 
+  // While the tax authority is down, this is the first that we hear of the county.
+  function chooseCounty(chosen: CountyCode): void {
+    county.onChange(chosen);
+    if (regions.value.length + routes.value.length === 0) regions.onChange([chosen]);
+  }
+
   return (
     <Page
       warm
@@ -69,6 +76,7 @@ function CoverageForm({ carrier, onSaved }: CoverageFormProps): ReactElement {
         hint={t("carrier.coverage.countyHint")}
         options={options.counties}
         {...county}
+        onChange={chooseCounty}
       />
       <MultiPicker
         label={t("carrier.coverage.regions")}
@@ -90,6 +98,7 @@ function CoverageForm({ carrier, onSaved }: CoverageFormProps): ReactElement {
       <LaneList {...routes} />
       <MultiPicker
         label={t("carrier.coverage.vehicles")}
+        hint={t("carrier.coverage.vehiclesHint")}
         options={vehicleOptions}
         {...vehicleTypes}
       />
