@@ -42,6 +42,7 @@ test("a customer and a carrier go from no account to a delivered trip", async ({
   });
 
   await test.step("the carrier finds it in For you, and offers", async () => {
+    await carrier.reload(); // The app opens again on the dashboard, not on the customer's Home.
     await carrier.getByRole("button", { name: "Your region: Cluj" }).click();
     await tap(carrier, t("carrier.load.offer"));
     await field(carrier, t("offers.form.price")).fill("1200");

@@ -70,15 +70,17 @@ export function serveDevPage(
     app.get(`/dev/${name}`, OWN_ORIGIN_ONLY, () => readFile(new URL(import.meta.resolve(file))));
   }
 
-  for (const [name, { email }] of Object.entries(PEOPLE)) {
+  for (const [name, person] of Object.entries(PEOPLE)) {
     app.get(`/dev/sign-in/${name}`, OWN_ORIGIN_ONLY, async (_request, reply) => {
       const user = await ctx.db
         .selectFrom("users")
         .selectAll()
-        .where("email", "=", email)
+        .where("email", "=", person.email)
         .executeTakeFirstOrThrow(notFound);
       const { token } = await startSession(ctx, user);
-      return reply.redirect(`${appUrl.href}#token=${token}`);
+      const params = JSON.stringify({ screen: "firm" in person ? "Carrier" : "Home" });
+      const start = new URLSearchParams({ token, screen: "Tabs", params });
+      return reply.redirect(`${appUrl.href}#${start.toString()}`);
     });
   }
 

@@ -35,7 +35,7 @@ afterAll(async () => {
 
 async function signInAs(name) {
   const { headers } = await fetch(`${server.url}/dev/sign-in/${name}`, { redirect: "manual" });
-  return clientFor(server.url, headers.get("location").split("#token=")[1]);
+  return clientFor(server.url, headers.get("location").match(/#token=([^&]+)/)[1]);
 }
 
 test.each([

@@ -9,18 +9,31 @@ interface Session {
   /** Whose data is on this device. Outlives an expired token, so that unsent work does too. */
   user: User | null;
   setupDone: boolean;
+  /** The side that the user last worked on, where the app next opens. */
+  startTab: "Home" | "Carrier";
   /** A screen to open once signed in. Stored, as fetching the e-mail code may close the app. */
   destination: { name: string; params?: object } | null;
 }
 
-export const NO_SESSION: Session = { token: null, user: null, setupDone: false, destination: null };
+export const NO_SESSION: Session = {
+  token: null,
+  user: null,
+  setupDone: false,
+  startTab: "Home",
+  destination: null,
+};
 
 export const useSession = create<Session>()(
   persist(() => NO_SESSION, {
     name: "session",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ user, setupDone, destination }) => ({ user, setupDone, destination }),
+    partialize: ({ user, setupDone, startTab, destination }) => ({
+      user,
+      setupDone,
+      startTab,
+      destination,
+    }),
     skipHydration: true,
   }),
 );
@@ -40,6 +53,10 @@ export function accountIdOf({ token, user }: Session): string | null {
 /** Leaves the screens that follow signing in. The profile must be complete by then. */
 export function finishSetup(): void {
   useSession.setState({ setupDone: true });
+}
+
+export function startNextTimeOn(startTab: Session["startTab"]): void {
+  useSession.setState({ startTab });
 }
 
 /** The server no longer knows this token. A late answer to an older one changes nothing. */
