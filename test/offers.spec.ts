@@ -47,6 +47,8 @@ test("check 5: a counter at 1,000 on an offer of 1,200 shows both prices, live o
   await tap(seller, t("offers.action.agree"));
   await button(seller.getByRole("dialog"), t("offers.action.agree")).click();
   await expect(button(buyer, t("offers.action.accept"))).toBeVisible();
+  await tap(seller, t("offers.seeRequest"));
+  await expect(shown(seller, /Countered · RON\s1,000/)).toBeVisible();
 });
 
 test("check 6: accepting one of two compared offers declines the other, and shows both phone numbers", async ({
@@ -76,6 +78,8 @@ test("check 6: accepting one of two compared offers declines the other, and show
   await tap(buyer, t("offers.action.accept"));
 
   await expect(shown(buyer, phoneOf(sooner))).toBeVisible();
+  await tap(buyer, t("common.back"));
+  await expect(rows).toHaveText([/Iute Cargo.*Accepted/, /Trans Rapid.*Declined/]);
   await tap(winner, t("request.seeTrip"));
   await expect(shown(winner, phoneOf(customer))).toBeVisible();
   expect(await customer.list("GET /trips")).toMatchObject([{ offerId: soon.id }]);

@@ -12,7 +12,7 @@ import { Row } from "@/components/ui/Row";
 import type { Action } from "@/components/ui/types";
 import { useMyCarrier } from "@/hooks/carriers";
 import { useMe } from "@/hooks/me";
-import { useFormat } from "@/hooks/use-format";
+import { useMyOfferLabel } from "./use-my-offer-label";
 
 interface LoadActionsProps {
   load: TransportRequest;
@@ -20,7 +20,7 @@ interface LoadActionsProps {
 
 export function LoadActions({ load }: LoadActionsProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const labelOf = useMyOfferLabel();
   const navigation = useNavigation();
   const me = useMe();
   const carrier = useMyCarrier().data;
@@ -51,7 +51,7 @@ export function LoadActions({ load }: LoadActionsProps): ReactElement {
   }
   if (myOffer && (isLiveOffer(myOffer.status) || load.status !== "open")) {
     return besideChat({
-      label: t("carrier.load.offered", { price: format.money(myOffer.price, myOffer.currency) }),
+      label: labelOf(myOffer),
       onPress: () => navigation.navigate("OfferDetail", { offerId: myOffer.id }),
     });
   }

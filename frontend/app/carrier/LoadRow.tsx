@@ -3,10 +3,9 @@ import type { TransportRequest } from "@incotro/domain/requests";
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { RequestRow } from "@/components/RequestRow";
 import { Pill } from "@/components/ui/Pill";
-import { useFormat } from "@/hooks/use-format";
+import { useMyOfferLabel } from "./use-my-offer-label";
 
 interface LoadRowProps {
   load: TransportRequest;
@@ -15,8 +14,7 @@ interface LoadRowProps {
 }
 
 export function LoadRow({ load, children }: LoadRowProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const labelOf = useMyOfferLabel();
   const navigation = useNavigation();
   const { myOffer } = load;
   return (
@@ -26,13 +24,7 @@ export function LoadRow({ load, children }: LoadRowProps): ReactElement {
     >
       {children}
       {myOffer && isLiveOffer(myOffer.status) && (
-        <Pill
-          tone="success"
-          icon={Check}
-          label={t("carrier.load.offered", {
-            price: format.money(myOffer.price, myOffer.currency),
-          })}
-        />
+        <Pill tone="success" icon={Check} label={labelOf(myOffer)} />
       )}
     </RequestRow>
   );

@@ -67,7 +67,11 @@ export function DealBar({ thread, offer }: DealBarProps): ReactElement | null {
         </Row>
         <ChevronRight size={20} color={colors.textMuted} />
       </Touchable>
-      <OfferActions offer={offer} compact />
+      <OfferActions
+        offer={offer}
+        compact
+        onBooked={(booked) => navigation.navigate("TripTracker", { tripId: booked })}
+      />
     </Card>
   );
 }

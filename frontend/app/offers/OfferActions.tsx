@@ -1,6 +1,5 @@
 import { allowedActions, type OfferAction } from "@incotro/domain/negotiation";
 import type { Offer } from "@incotro/domain/offers";
-import { useNavigation } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,12 +30,12 @@ interface OfferActionsProps {
   offer: Offer;
   /** One short row, for the top of a chat. */
   compact?: boolean;
+  onBooked: (tripId: string) => void;
 }
 
 /** A button for each move that the negotiation allows the viewer now. */
-export function OfferActions({ offer, compact }: OfferActionsProps): ReactElement | null {
+export function OfferActions({ offer, compact, onBooked }: OfferActionsProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const words = useOfferWords(offer);
   const errorText = useErrorText();
   const showFailure = useFailureToast();
@@ -57,7 +56,7 @@ export function OfferActions({ offer, compact }: OfferActionsProps): ReactElemen
     if (!confirmed) return;
     if (action === "accept") {
       const trip = await accept.mutateAsync(offer);
-      navigation.navigate("TripTracker", { tripId: trip.id });
+      onBooked(trip.id);
     } else {
       await end.mutateAsync(action);
     }

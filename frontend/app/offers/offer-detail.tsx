@@ -63,9 +63,14 @@ export function OfferDetail({ route, navigation }: ScreenProps<"OfferDetail">): 
   const query = useOffer(route.params.offerId);
   const offer = query.data;
 
+  function giveWayToTrip(tripId: string): void {
+    navigation.replace("TripTracker", { tripId });
+  }
+
   function footerFor(shown: Offer): ReactElement | undefined {
     const { tripId } = shown;
-    if (isLiveOffer(shown.status)) return <OfferActions key={shown.id} offer={shown} />;
+    if (isLiveOffer(shown.status))
+      return <OfferActions key={shown.id} offer={shown} onBooked={giveWayToTrip} />;
     if (!tripId) return undefined;
     return (
       <Button
