@@ -44,13 +44,32 @@ test("a truck from Milan to Iași finds a load from Verona to Cluj, whose custom
   await expect(home.getByText(t("carrier.trucks.invited"), { exact: true })).toBeVisible();
 });
 
-test("a carrier edits an empty vehicle, then deletes it", async ({ server, open, t }) => {
+test("a carrier offers for an empty vehicle's day, edits it, then deletes it", async ({
+  server,
+  open,
+  t,
+}) => {
   const carrier = await server.carrier();
-  await carrier.postTruck();
+  const customer = await server.customer();
+  await customer.post({
+    pickup: PINS.verona,
+    dropoff: PINS.cluj,
+    dateFrom: server.day(),
+    dateTo: server.day(3),
+  });
+  const truck = await carrier.postTruck();
   const page = await open(carrier, CARRIER_TAB);
   await tap(page, `${t("carrier.section.emptyVehicles")}: 1`);
 
   await button(page, "Iași").click();
+  await button(page, "detour").click();
+  await tap(page, t("carrier.load.offer"));
+  await field(page, t("offers.form.price")).fill("900");
+  await tap(page, t("offers.form.send"));
+  await tap(page, t("offers.seeRequest"));
+  expect(await carrier.list("GET /offers")).toMatchObject([{ pickupDate: truck.date }]);
+
+  await button(page, t("common.back")).dispatchEvent("click"); // A notification may cover it.
   await tap(page, t("common.edit"));
   await pick(page, t("carrier.vehicles.type"), t("terms.vehicleType.flatbed"));
   await field(page, t("carrier.vehicles.capacity")).fill("5 t");

@@ -16,9 +16,10 @@ import { useMyOfferLabel } from "./use-my-offer-label";
 
 interface LoadActionsProps {
   load: TransportRequest;
+  truckDay?: string;
 }
 
-export function LoadActions({ load }: LoadActionsProps): ReactElement {
+export function LoadActions({ load, truckDay }: LoadActionsProps): ReactElement {
   const { t } = useTranslation();
   const labelOf = useMyOfferLabel();
   const navigation = useNavigation();
@@ -27,7 +28,7 @@ export function LoadActions({ load }: LoadActionsProps): ReactElement {
   const { id: requestId, myOffer, tripId } = load;
   const offer = {
     label: t("carrier.load.offer"),
-    onPress: () => navigation.navigate("MakeOffer", { requestId }),
+    onPress: () => navigation.navigate("MakeOffer", { requestId, truckDay }),
   };
 
   function besideChat(main: Action): ReactElement {

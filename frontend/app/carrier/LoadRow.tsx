@@ -9,18 +9,19 @@ import { useMyOfferLabel } from "./use-my-offer-label";
 
 interface LoadRowProps {
   load: TransportRequest;
+  truckDay?: string;
   /** A pill that says why the load is listed. */
   children?: ReactNode;
 }
 
-export function LoadRow({ load, children }: LoadRowProps): ReactElement {
+export function LoadRow({ load, truckDay, children }: LoadRowProps): ReactElement {
   const labelOf = useMyOfferLabel();
   const navigation = useNavigation();
   const { myOffer } = load;
   return (
     <RequestRow
       request={load}
-      onPress={() => navigation.navigate("LoadDetail", { requestId: load.id })}
+      onPress={() => navigation.navigate("LoadDetail", { requestId: load.id, truckDay })}
     >
       {children}
       {myOffer && isLiveOffer(myOffer.status) && (

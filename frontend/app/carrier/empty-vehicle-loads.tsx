@@ -81,7 +81,7 @@ export function EmptyVehicleLoads({
         header={header}
         keyOf={(load) => load.id}
         renderItem={(load) => (
-          <LoadRow load={load}>
+          <LoadRow load={load} truckDay={vehicle.date}>
             <DetourPill km={load.detourKm} />
           </LoadRow>
         )}

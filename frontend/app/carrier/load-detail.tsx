@@ -45,7 +45,9 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
       subtitle={
         load.offerCount > 0 ? `${age} · ${t("terms.offers", { count: load.offerCount })}` : age
       }
-      footer={(isOpen || load.myOffer) && <LoadActions load={load} />}
+      footer={
+        (isOpen || load.myOffer) && <LoadActions load={load} truckDay={route.params.truckDay} />
+      }
       action={
         <SafetyMenu
           subject="request"

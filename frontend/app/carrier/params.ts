@@ -15,5 +15,6 @@ export type CarrierParams = {
   EmptyVehicles: undefined;
   EmptyVehicleEditor: { vehicle: EmptyVehicle } | undefined;
   EmptyVehicleLoads: { vehicleId: string };
-  LoadDetail: { requestId: string };
+  /** `truckDay` is the date of the empty vehicle that the load was found for. */
+  LoadDetail: { requestId: string; truckDay?: string };
 };

@@ -21,7 +21,10 @@ export function AgreeSheet({ offer, onClose }: AgreeSheetProps): ReactElement {
   const errorText = useErrorText();
   // Held from the moment of opening, so that the price can't change under the carrier's thumb.
   const [seen] = useState(offer);
-  const { control, handleSubmit } = useOfferForm(seen.request, seen, String(seen.price));
+  const { control, handleSubmit } = useOfferForm(seen.request, {
+    offer: seen,
+    price: String(seen.price),
+  });
   const agree = useAgreeToOffer(seen);
   return (
     <Sheet

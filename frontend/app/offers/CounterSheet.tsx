@@ -20,7 +20,7 @@ interface CounterSheetProps {
 export function CounterSheet({ offer, onClose }: CounterSheetProps): ReactElement {
   const { t } = useTranslation();
   const words = useOfferWords(offer);
-  const { control, handleSubmit } = useOfferForm(offer.request, offer);
+  const { control, handleSubmit } = useOfferForm(offer.request, { offer });
   const { isDirty } = useFormState({ control });
   const counter = useCounterOffer(offer);
   const send = handleSubmit((terms) => counter.mutate(terms, { onSuccess: onClose }));

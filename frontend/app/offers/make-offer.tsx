@@ -21,13 +21,14 @@ import { NoteField, PriceField, TimingFields } from "./OfferFields";
 
 interface NewOfferFormProps {
   request: TransportRequest;
+  truckDay?: string;
   onSent: (offer: Offer) => void;
 }
 
-function NewOfferForm({ request, onSent }: NewOfferFormProps): ReactElement {
+function NewOfferForm({ request, truckDay, onSent }: NewOfferFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useOfferForm(request);
+  const form = useOfferForm(request, { truckDay });
   const makeOffer = useMakeOffer(request.id);
   const send = useFormSaving(form, makeOffer, onSent);
   const { control } = form;
@@ -74,6 +75,7 @@ export function MakeOffer({ route, navigation }: ScreenProps<"MakeOffer">): Reac
     <NewOfferForm
       key={query.data.id}
       request={query.data}
+      truckDay={route.params.truckDay}
       onSent={({ id }) => navigation.replace("OfferDetail", { offerId: id })}
     />
   );

@@ -24,14 +24,22 @@ type TypedTerms = z.input<typeof typedTerms>;
 type Terms = z.output<typeof typedTerms>;
 export type OfferControl = Control<TypedTerms, unknown, Terms>;
 
+interface Start {
+  /** The offer being answered. */
+  offer?: Offer;
+  price?: string;
+  truckDay?: string;
+}
+
 function suggestedDays(
   request: RequestOutline,
   today: string,
-  offer?: Offer,
+  { offer, truckDay }: Start,
 ): Pick<Terms, "pickupDate" | "deliveryDate"> {
   if (offer && offer.pickupDate >= today)
     return { pickupDate: offer.pickupDate, deliveryDate: offer.deliveryDate };
-  const pickupDate = request.dateFrom > today ? request.dateFrom : today;
+  const wanted = truckDay ?? request.dateFrom;
+  const pickupDate = wanted > today ? wanted : today;
   return {
     pickupDate,
     deliveryDate: addDays(pickupDate, Math.floor((request.distanceKm ?? 0) / KM_PER_DAY)),
@@ -41,9 +49,9 @@ function suggestedDays(
 /** The one form behind a first offer, a counter and an agreement. Each shows the fields it needs. */
 export function useOfferForm(
   request: RequestOutline,
-  offer?: Offer,
-  price = "",
+  start: Start,
 ): UseFormReturn<TypedTerms, unknown, Terms> {
+  const { offer, price = "" } = start;
   const today = useToday();
   const schema = typedTerms.superRefine((terms, context) => {
     if (offer?.side === "customer") return;
@@ -52,7 +60,7 @@ export function useOfferForm(
     }
   });
   return useSchemaForm(schema, {
-    ...suggestedDays(request, today, offer),
+    ...suggestedDays(request, today, start),
     price,
     currency: offer?.currency ?? "RON",
     etaMinutes: String(offer?.etaMinutes ?? ""),

@@ -1,4 +1,4 @@
 export type OfferParams = {
   OfferDetail: { offerId: string };
-  MakeOffer: { requestId: string };
+  MakeOffer: { requestId: string; truckDay?: string };
 };
