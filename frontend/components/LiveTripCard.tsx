@@ -5,11 +5,12 @@ import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
-import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { requestTypeIcons } from "@/constants/icons";
 import { radius, space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
@@ -21,10 +22,11 @@ const MARKER = 32;
 interface LiveTripCardProps {
   trip: Trip;
   onPress: () => void;
+  onReview: () => void;
 }
 
 /** A trip in a list: with its progress while under way, and quieter once it has ended. */
-export function LiveTripCard({ trip, onPress }: LiveTripCardProps): ReactElement {
+export function LiveTripCard({ trip, onPress, onReview }: LiveTripCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
@@ -36,46 +38,48 @@ export function LiveTripCard({ trip, onPress }: LiveTripCardProps): ReactElement
   const percent = isLive ? (100 * TRIP_STEPS.indexOf(status)) / (TRIP_STEPS.length - 1) : 0;
 
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <Row style={styles.ends}>
-        <Column grow gap={2}>
-          <Text variant="section">{booking.pickup.label}</Text>
-          <Text variant="caption">{format.day(booking.pickupDate)}</Text>
-        </Column>
-        {booking.dropoff && (
+    <Card style={styles.card}>
+      <Touchable onPress={onPress} style={styles.trip}>
+        <Row style={styles.ends}>
           <Column grow gap={2}>
-            <Text variant="section" style={styles.right}>
-              {booking.dropoff.label}
+            <Text variant="section">{booking.pickup.label}</Text>
+            <Text variant="caption">{format.day(booking.pickupDate)}</Text>
+          </Column>
+          {booking.dropoff && (
+            <Column grow gap={2}>
+              <Text variant="section" style={styles.right}>
+                {booking.dropoff.label}
+              </Text>
+              <Text variant="caption" style={styles.right}>
+                {format.day(booking.deliveryDate)}
+              </Text>
+            </Column>
+          )}
+        </Row>
+        {isLive && (
+          <View style={styles.track}>
+            <View style={[styles.line, styles.travelled, { flex: percent }]} />
+            <View style={styles.marker}>
+              <Icon size={16} color={colors.primary} />
+            </View>
+            <View style={[styles.line, { flex: 100 - percent }]} />
+            <View style={styles.goal} />
+          </View>
+        )}
+        <Row style={[styles.summary, isLive && styles.liveSummary]}>
+          <Column grow gap={2}>
+            <Text variant="strong" color={isLive ? "onHero" : "text"}>
+              {statusName(status)}
             </Text>
-            <Text variant="caption" style={styles.right}>
-              {format.day(booking.deliveryDate)}
+            <Text variant="caption" color={isLive ? "onHeroMuted" : "textMuted"} numberOfLines={2}>
+              {otherName} · {format.money(booking.price, booking.currency)}
             </Text>
           </Column>
-        )}
-      </Row>
-      {isLive && (
-        <View style={styles.track}>
-          <View style={[styles.line, styles.travelled, { flex: percent }]} />
-          <View style={styles.marker}>
-            <Icon size={16} color={colors.primary} />
-          </View>
-          <View style={[styles.line, { flex: 100 - percent }]} />
-          <View style={styles.goal} />
-        </View>
-      )}
-      <Row style={[styles.summary, isLive && styles.liveSummary]}>
-        <Column grow gap={2}>
-          <Text variant="strong" color={isLive ? "onHero" : "text"}>
-            {statusName(status)}
-          </Text>
-          <Text variant="caption" color={isLive ? "onHeroMuted" : "textMuted"} numberOfLines={2}>
-            {otherName} · {format.money(booking.price, booking.currency)}
-          </Text>
-        </Column>
-        <ChevronRight size={20} color={isLive ? colors.accent : colors.textMuted} />
-      </Row>
+          <ChevronRight size={20} color={isLive ? colors.accent : colors.textMuted} />
+        </Row>
+      </Touchable>
       {status === "delivered" && !trip.myReview && (
-        <Pill wide tone="warning" icon={Star} label={t("trips.review.leave")} />
+        <Button compact icon={Star} label={t("trips.review.leave")} onPress={onReview} />
       )}
     </Card>
   );
@@ -83,6 +87,7 @@ export function LiveTripCard({ trip, onPress }: LiveTripCardProps): ReactElement
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: space.md, padding: space.lg },
+  trip: { gap: space.md },
   ends: { alignItems: "flex-start" },
   right: { textAlign: "right" },
   track: { flexDirection: "row", alignItems: "center" },

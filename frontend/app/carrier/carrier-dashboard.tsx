@@ -56,6 +56,7 @@ function CarrierDashboard(): ReactElement {
             <LiveTripCard
               trip={trip}
               onPress={() => navigation.navigate("TripTracker", { tripId: trip.id })}
+              onReview={() => navigation.navigate("ReviewForm", { tripId: trip.id })}
             />
           )}
           <Text role="heading" variant="section" color="onHero" style={styles.heading}>

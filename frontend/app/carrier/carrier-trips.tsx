@@ -30,6 +30,7 @@ export function CarrierTrips({ navigation }: ScreenProps<"CarrierTrips">): React
             <LiveTripCard
               trip={trip}
               onPress={() => navigation.navigate("TripTracker", { tripId: trip.id })}
+              onReview={() => navigation.navigate("ReviewForm", { tripId: trip.id })}
             />
           </>
         )}

@@ -38,6 +38,7 @@ export function Home(): ReactElement {
             key={trip.id}
             trip={trip}
             onPress={() => navigate("TripTracker", { tripId: trip.id })}
+            onReview={() => navigate("ReviewForm", { tripId: trip.id })}
           />
         ))}
         <UnfinishedDraft />
