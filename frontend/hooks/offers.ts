@@ -10,6 +10,7 @@ import {
 import { findListed, usePagedList, type PagedQuery } from "@/hooks/paged-list";
 import { requestKeys } from "@/hooks/requests";
 import { showTrip } from "@/hooks/trips";
+import { refreshUnread } from "@/hooks/unread";
 import { api } from "@/services/api";
 import { onChanged } from "@/services/live-updates";
 import { queryClient } from "@/services/query-client";
@@ -32,6 +33,7 @@ function refreshOffer({ id, requestId }: Pick<Offer, "id" | "requestId">): void 
 function refreshDeals(): void {
   void queryClient.invalidateQueries({ queryKey: offerKeys.all });
   void queryClient.invalidateQueries({ queryKey: requestKeys.all });
+  void refreshUnread();
 }
 
 onChanged("offer", refreshOffer);

@@ -40,6 +40,22 @@ export async function markNoticesRead(
   await (threadId ? unread.where("thread_id", "=", threadId) : unread).execute();
 }
 
+/** Whoever makes a move has seen what led to it: news of that offer or, with none, of them all. */
+export async function markAnswered(
+  { db, now }: Scope,
+  userId: string,
+  requestId: string,
+  offerId?: string,
+): Promise<void> {
+  const news = db
+    .updateTable("notices")
+    .set({ read_at: now() })
+    .where((eb) => eb.and({ user_id: userId, request_id: requestId }))
+    .where("thread_id", "is", null)
+    .where("read_at", "is", null);
+  await (offerId ? news.where("offer_id", "=", offerId) : news).execute();
+}
+
 function countUnread(table: string, owner: string, userId: string): RawBuilder<number> {
   return sql`(select count(*) from (
     select from ${sql.table(table)} where ${sql.ref(owner)} = ${userId} and read_at is null

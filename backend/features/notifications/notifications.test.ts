@@ -43,7 +43,9 @@ test("each turn of a deal tells the other side, and only them", async () => {
     params: offer,
     body: { version: countered.version },
   });
-  const trip = await carrier.drive(await customer.accept(agreed));
+  const booked = await customer.accept(agreed);
+  expect(await customer.call("GET /me/unread")).toMatchObject({ notifications: 0 });
+  const trip = await carrier.drive(booked);
   await customer.review(trip);
 
   expect(await kindsOf(customer)).toEqual([

@@ -13,6 +13,7 @@ import type { NoticeFacts, NoticeKind } from "../../db/tables/notices";
 import type { Events } from "../../events";
 import type { Listeners } from "../../feature";
 import { blockedBetween } from "../../privacy/standing";
+import { markAnswered } from "./inbox";
 import { notify, type NoticeDraft } from "./notify";
 
 const PREVIEW_LENGTH = 140;
@@ -126,8 +127,12 @@ export const occasions: Listeners = {
       ...offerNotice("offerMade", offer, request, "carrier"),
       mailTo: [request.customer_id],
     }),
-  "offer.moved": (tx, { offer, request, by, action }) =>
-    action !== "accept" && notify(tx, offerNotice(MOVE_KINDS[action], offer, request, by)),
+  async "offer.moved"(tx, { offer, request, by, action }) {
+    const moverId = by === "customer" ? request.customer_id : offer.carrier_id;
+    if (action === "accept") return markAnswered(tx, moverId, request.id);
+    await markAnswered(tx, moverId, request.id, offer.id);
+    await notify(tx, offerNotice(MOVE_KINDS[action], offer, request, by));
+  },
   async "offers.unsettled"(tx, { offers, request }) {
     for (const offer of offers) {
       await notify(tx, offerNotice("offerUnsettled", offer, request, "customer"));
