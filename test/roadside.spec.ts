@@ -54,8 +54,16 @@ test("three taps alert the county's tow trucks, and the driver books the one tha
 });
 
 test("someone signed out asks for help first and signs in last", async ({ server, open, t }) => {
+  const tow = await server.carrier({ regions: ["RO-SB"] });
   const page = await open(null, "/", standingAt(PINS.sibiu));
   const app = posting(page, t);
+  // On a weak signal, the answer to publishing comes after the carriers were alerted.
+  await page.route("**/requests", async (route) => {
+    if (route.request().method() !== "POST") return route.fallback();
+    const response = await route.fetch();
+    await expect.poll(() => tow.list("GET /notifications")).toHaveLength(1);
+    await route.fulfill({ response });
+  });
   await app.button(t("signIn.welcome.emergency")).click();
   await app.choose("Flat tyre");
   await app.button(t("emergency.send")).click();
@@ -69,7 +77,7 @@ test("someone signed out asks for help first and signs in last", async ({ server
   await app.field(t("signIn.code.label")).fill(code);
   await completeProfile(page, { server, t });
 
-  await expect(app.shown("Open")).toBeVisible();
+  await expect(app.shown("1 carrier alerted")).toBeVisible();
   const driver = await server.signIn("stranded@example.com");
   expect((await driver.call("GET /requests")).items).toMatchObject([
     { details: { problem: "engine" }, pickup: PINS.sibiu },

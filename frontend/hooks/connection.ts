@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { startOutboxSender } from "@/services/outbox-sender";
+import { onSent, startOutboxSender } from "@/services/outbox-sender";
 import { queryClient } from "@/services/query-client";
 import { openSocket } from "@/services/socket";
 import { keepStoringCache } from "@/services/stored-cache";
@@ -17,16 +17,20 @@ export function useServerConnection(): void {
 
   useEffect(() => {
     if (!token) return;
+    // A request can go out before the socket is first up, and what follows from it goes unheard.
+    let hasPublished = false;
+    const stopListening = onSent("request", () => (hasPublished = true));
     const sender = startOutboxSender(accountId, photoFiles);
     const closeSocket = openSocket({
       serverUrl,
       token,
       onConnect(afterGap) {
         sender.wake();
-        if (afterGap) void queryClient.invalidateQueries();
+        if (afterGap || hasPublished) void queryClient.invalidateQueries();
       },
     });
     return () => {
+      stopListening();
       sender.stop();
       closeSocket();
     };

@@ -37,7 +37,8 @@ function showMine(request: TransportRequest): void {
     });
     return list && pages && { ...list, pages };
   });
-  void queryClient.invalidateQueries({ queryKey: requestKeys.mine });
+  // News of it, such as the carriers alerted, may have overtaken this answer.
+  refreshRequest(request.id);
 }
 
 onChanged("request", ({ id }) => refreshRequest(id));
