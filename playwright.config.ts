@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./test/support/chromium";
+import { launchOptions } from "./test/support/chromium";
 
 export default defineConfig({
   globalSetup: "./test/support/web-export.ts",
@@ -14,15 +14,7 @@ export default defineConfig({
     timezoneId: "Europe/Bucharest",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        "--disable-background-networking",
-        "--disable-gpu",
-        "--disable-quic",
-        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
-      ],
-    },
+    launchOptions: launchOptions(),
   },
   projects: [
     { name: "flows", testDir: "test", testMatch: "*.spec.ts" },
