@@ -94,7 +94,6 @@ test("with no signal the call for help is kept, and is not sent stale without as
   const app = posting(page, t);
   await app.shown(t("home.empty")).waitFor();
   await goOffline(page);
-  await page.context().grantPermissions(["geolocation"], { origin: server.url });
 
   await app.button("Emergency").click();
   await app.choose("Out of fuel");
