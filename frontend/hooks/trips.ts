@@ -18,7 +18,7 @@ import type { OutboxItem } from "@/store/outbox";
 
 const REVIEW_PROMPT_MS = 7 * 24 * 3_600_000;
 
-export const tripKeys = {
+const tripKeys = {
   lists: ["trips", "list"],
   list: (side?: Side) => ["trips", "list", side ?? "both"],
   one: (id: string) => ["trips", "one", id],

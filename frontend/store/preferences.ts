@@ -10,7 +10,7 @@ interface Preferences {
 }
 
 /** What belongs to the device and outlives a sign-out. */
-export const usePreferences = create<Preferences>()(
+const usePreferences = create<Preferences>()(
   persist(() => ({ language: deviceLanguage() }), {
     name: "preferences",
     version: 1,
