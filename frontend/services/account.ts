@@ -45,10 +45,11 @@ export async function forgetAccount(services: Services): Promise<void> {
   await eraseAccountData(services);
 }
 
-async function eraseAccountData({ photoFiles }: Services): Promise<void> {
+async function eraseAccountData({ photoFiles, removeSavedJson }: Services): Promise<void> {
   // An emergency written while signed out belongs to whoever signs in next.
   useOutboxStore.setState(({ items }) => ({ items: items.filter((item) => !item.ownerId) }));
   clearDrafts();
   useMessageDrafts.setState({}, true);
   await Promise.all([eraseCache(), photoFiles.removeAll(), Image.clearDiskCache()]);
+  removeSavedJson?.();
 }

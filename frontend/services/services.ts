@@ -14,6 +14,8 @@ export interface Services {
   DayPicker: DayPicker;
   /** Hands the user a file to keep. */
   saveJson: (fileName: string, json: string) => Promise<void>;
+  /** Removes the app's own copies of those files, where it had to make any. */
+  removeSavedJson?: () => void;
   push?: PushService;
   /** Opens the system's settings for this app, where there are any. */
   openSettings?: () => Promise<void>;

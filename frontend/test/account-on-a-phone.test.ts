@@ -1,10 +1,12 @@
 import { File } from "expo-file-system";
 import * as Notifications from "expo-notifications";
 import { shareAsync } from "expo-sharing";
+import { forgetAccount } from "@/services/account";
 import { announceSocketEvent } from "@/services/live-updates";
-import { saveJson } from "@/services/phone/save-json";
+import { removeSavedJson, saveJson } from "@/services/phone/save-json";
 import { createLocalPush } from "../../dev/app/phone/push";
 
+jest.mock("expo-image", () => ({ Image: { clearDiskCache() {} } }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
@@ -25,6 +27,19 @@ test("my data reaches the share sheet as a file, the newest copy each time", asy
 
   const [uri] = jest.mocked(shareAsync).mock.lastCall;
   expect(await new File(uri).text()).toBe('{"copy":2}');
+});
+
+test("signing out leaves no copy of my data on the phone", async () => {
+  await saveJson("data.json", "{}");
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+
+  await forgetAccount({
+    tokenStore: { remove() {} },
+    photoFiles: { removeAll() {} },
+    removeSavedJson,
+  });
+
+  expect(new File(uri).exists).toBe(false);
 });
 
 test("the device has no push token until notifications are allowed, and then keeps one", async () => {

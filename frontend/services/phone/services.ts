@@ -4,7 +4,7 @@ import type { Services } from "@/services/services";
 import { phoneMaps } from "./maps";
 import { PhoneDayPicker } from "./PhoneDayPicker";
 import { phonePhotoFiles } from "./photo-files";
-import { saveJson } from "./save-json";
+import { removeSavedJson, saveJson } from "./save-json";
 import { phoneTokenStore } from "./token-store";
 
 export const phoneServices: Services = {
@@ -14,5 +14,6 @@ export const phoneServices: Services = {
   maps: phoneMaps,
   DayPicker: PhoneDayPicker,
   saveJson,
+  removeSavedJson,
   openSettings,
 };
