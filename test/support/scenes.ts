@@ -6,6 +6,7 @@ import { Refusal } from "@incotro/domain/errors";
 import { languageSchema } from "@incotro/domain/accounts";
 import { expect, test, type Fixtures } from "./fixtures";
 import { isCallTo, pendingRequests } from "./network";
+import { phoneLayoutFaults } from "./phone-layout";
 import type { PictureOrder } from "./take-pictures";
 import { ROOT } from "./web-export";
 
@@ -77,6 +78,7 @@ async function capture(page: Page, file: string, held?: EndpointName) {
       await page.setViewportSize({ width, height: order.height });
       await settle(page, held);
       if (wantsPictures) await page.screenshot({ path: `${file}.${theme}.${width}.png` });
+      expect.soft(await phoneLayoutFaults(page), `Layout on a phone, ${width} wide`).toEqual([]);
     }
     await inspect(page, `the ${theme} theme`);
   }
