@@ -34,7 +34,7 @@ test.each([
   [0, "not_positive"],
   [1_000_000.01, "too_big:1000000"],
   [10.005, "too_many_decimals"],
-  ["1200", "invalid"],
+  ["900 lei", "not_a_number"],
 ])("the price %j is refused as %s", (price, cause) => {
   expect(read(priceSchema, price)).toBe(cause);
 });

@@ -5,6 +5,7 @@ import { Refusal } from "./errors";
 type PlainCause =
   | "required"
   | "invalid"
+  | "not_a_number"
   | "not_whole"
   | "not_positive"
   | "too_many_decimals"
@@ -46,6 +47,7 @@ export function toFieldError(issue: z.core.$ZodRawIssue): FieldError {
   if (issue.input === undefined || issue.input === null || issue.input === "") return "required";
   switch (issue.code) {
     case "invalid_type":
+      if (issue.expected === "number") return "not_a_number";
       return issue.expected === "int" ? "not_whole" : "invalid";
     case "too_small":
       return typeof issue.input === "number" ? `too_small:${Number(issue.minimum)}` : "required";

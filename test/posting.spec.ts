@@ -185,7 +185,7 @@ test("each broken rule gives its message at its field", async ({ server, open, t
   await app.next("where");
   await expect(around("Total weight")).toContainText("The maximum is 60,000.");
   await expect(around("Length")).toContainText(t("errors.field.not_positive"));
-  await expect(around("Width")).toContainText(t("errors.field.invalid"));
+  await expect(around("Width")).toContainText(t("errors.field.not_a_number"));
   await expect(around("Height")).toContainText(t("errors.field.required"));
   await expect(around("Pallets")).toContainText(t("errors.field.not_whole"));
 
