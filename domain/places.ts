@@ -22,6 +22,8 @@ export const placeSchema = pointSchema.extend({
   county: countySchema.nullable(),
   country: countrySchema,
   address: z.string().optional(),
+  /** The town was picked by search, so only `address` says where in it to go. */
+  pinIsTownCentre: z.boolean().optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 

@@ -21,6 +21,7 @@ export interface Locality extends Pick<Place, "label" | "county" | "country"> {
 const FARTHEST_KM = 150;
 /** Borders are drawn roughly, so this close to a locality's centre we trust the locality. */
 const AT_THE_CENTRE_KM = 0.1;
+const SAME_POINT_KM = 0.002;
 
 function countryAt({ lat, lng }: Point): CountryCode | undefined {
   if (lng > EASTERN_EDGE_LNG) return undefined;
@@ -74,4 +75,9 @@ export function locate(pin: Point): Locality | null {
   if (id === undefined) return null;
   const { label, county, country } = gazetteer.placeOf(id);
   return { label, county, country, timeZone: gazetteer.timeZoneOf(id) };
+}
+
+/** Whether this is the very point that search gives for a locality, and so nobody's door. */
+export function isTownCentre(pin: Point): boolean {
+  return gazetteer.near(pin, SAME_POINT_KM, 1).length > 0;
 }

@@ -1,7 +1,7 @@
 import { Refusal } from "@incotro/domain/errors";
 import type { Place, PlaceInput } from "@incotro/domain/places";
 
-import { locate } from "./locate";
+import { isTownCentre, locate } from "./locate";
 
 /** Names a client's pin, keeping its street line and its correction of the county. */
 export function resolvePlace(
@@ -12,5 +12,6 @@ export function resolvePlace(
   if (!found) throw new Refusal("invalid", { [field]: "outside_europe" });
   const { label, country, timeZone } = found;
   const place = { lat, lng, label, country, county: found.county && (county ?? found.county) };
-  return { place: address ? { ...place, address } : place, timeZone };
+  const street = address && { address, ...(isTownCentre(place) && { pinIsTownCentre: true }) };
+  return { place: { ...place, ...street }, timeZone };
 }

@@ -27,6 +27,16 @@ describe("publishing", () => {
     });
   });
 
+  test("a street line in a town picked by search is marked as having no pin of its own", async () => {
+    const [town] = await ana.list("GET /places", { query: { q: "Sibiu" } });
+    const address = "Str. Lungă 2";
+    const { pickup, dropoff } = await ana.post({
+      pickup: { ...town, address },
+      dropoff: { ...town, lat: town.lat + 0.001, address },
+    });
+    expect([pickup.pinIsTownCentre, dropoff.pinIsTownCentre]).toEqual([true, undefined]);
+  });
+
   test("a corrected county stands in Romania, and there is none abroad", async () => {
     const request = await ana.post({
       pickup: { ...PINS.bucharest, county: "RO-IF" },

@@ -12,12 +12,13 @@ export function dial(phone: string): void {
   open(`tel:${phone}`);
 }
 
-/** Goes by the pin, since a street line is only as good as its typing. Android offers each maps app installed. */
-export function showInMaps({ lat, lng, address, label }: Place): void {
+/** Goes by the pin where one was placed, since a street line is only as good as its typing. */
+export function showInMaps({ lat, lng, address, label, pinIsTownCentre }: Place): void {
   const pin = `${lat},${lng}`;
+  const name = encodeURIComponent(address ? `${address}, ${label}` : label);
   open(
     Platform.OS === "android"
-      ? `geo:${pin}?q=${pin}`
-      : `https://maps.apple.com/?ll=${pin}&q=${encodeURIComponent(address ?? label)}`,
+      ? `geo:${pin}?q=${pinIsTownCentre ? name : pin}`
+      : `https://maps.apple.com/?${pinIsTownCentre ? "sll" : "ll"}=${pin}&q=${name}`,
   );
 }
