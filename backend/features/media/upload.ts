@@ -11,8 +11,8 @@ import { photoUrl } from "./attachments";
 import { fileKey, PHOTO_SIZES } from "./photo-files";
 import { preparePhoto } from "./prepare-photo";
 
-// Half of Node's four worker threads, which files and name look-ups need too.
-const inTurn = pLimit(2);
+// One photo at a time: a second takes a core and some 80 MB from the API.
+const inTurn = pLimit(1);
 /** Waiting uploads are held in memory. Past this many, the app is told to try again. */
 const MOST_WAITING = 64;
 
