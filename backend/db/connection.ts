@@ -10,7 +10,12 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openPool(url: string, size: number, log: Logger, extra: pg.PoolConfig = {}): pg.Pool {
+export function openPool(
+  url: string,
+  size: number,
+  log: Logger,
+  extra: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
