@@ -99,6 +99,7 @@ export const requestSchema = cargoSchema.and(
     offerCount: z.int(),
     /** The viewer's latest offer, as a carrier. */
     myOffer: moneySchema.extend({ id: idSchema, status: z.enum(OFFER_STATUSES) }).nullable(),
+    /** Counted only for its customer. */
     carriersAlerted: z.int(),
     /** Opened again by a cancelled trip after its dates had passed. */
     needsNewDates: z.boolean(),

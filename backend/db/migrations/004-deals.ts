@@ -17,7 +17,6 @@ export const deals = /* sql */ `
     active integer generated always as ((status in ('open', 'accepted', 'in_progress'))::integer) stored,
     accepted_offer_id uuid,
     booked_carrier_id uuid references users,
-    carriers_alerted integer not null default 0,
     created_at timestamptz not null,
     expires_at timestamptz not null,
     hidden_at timestamptz

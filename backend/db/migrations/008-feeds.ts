@@ -15,7 +15,8 @@ export const feeds = /* sql */ `
   -- One row a request, since a row a carrier would double the cost of telling thousands.
   create table request_alerts (
     request_id uuid primary key references requests on delete cascade,
-    carrier_ids uuid[] not null
+    carrier_ids uuid[] not null,
+    told integer generated always as (cardinality(carrier_ids)) stored
   );
   alter table request_alerts alter carrier_ids set storage external;
 

@@ -42,7 +42,6 @@ export interface DealTables {
     accepted_offer_id: string | null;
     /** Set while a trip stands. This is what opens contact details. */
     booked_carrier_id: string | null;
-    carriers_alerted: Generated<number>;
     created_at: Date;
     expires_at: Date;
     hidden_at: Date | null;

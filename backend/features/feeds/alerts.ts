@@ -6,8 +6,9 @@ import { sql } from "kysely";
 
 import type { Context, Transaction } from "../../context";
 import type { RequestRow } from "../../db/tables/deals";
+import { takeTurn } from "../../db/turns";
 import { enqueue, type Job } from "../../jobs/job";
-import { isOpen, updateRequest } from "../requests/lifecycle";
+import { isOpen } from "../requests/lifecycle";
 import { matchingCarriers, passingCarriers, towingCarriers, type Hearer } from "./audience";
 
 /** Those already alerted, and those who have bid: they hear of the request as its bidders. */
@@ -25,7 +26,7 @@ export async function recordAlert(
   request: RequestRow,
   carrierIds: string[],
 ): Promise<void> {
-  const { told } = await tx.db
+  await tx.db
     .insertInto("request_alerts")
     .values({ request_id: request.id, carrier_ids: carrierIds })
     .onConflict((conflict) =>
@@ -33,9 +34,8 @@ export async function recordAlert(
         carrier_ids: sql`array(select distinct unnest(request_alerts.carrier_ids || excluded.carrier_ids))`,
       }),
     )
-    .returning(sql<number>`cardinality(carrier_ids)`.as("told"))
-    .executeTakeFirstOrThrow();
-  await updateRequest(tx, request, { carriers_alerted: told });
+    .execute();
+  tx.tell([request.customer_id], { resource: "request", id: request.id });
 }
 
 /** Tells each carrier once for a request, under the first reason that holds for them. */
@@ -64,11 +64,13 @@ function whileOpen(
   work: (tx: Transaction, request: RequestRow) => Promise<void>,
 ): Promise<void> {
   return ctx.transaction(async (tx) => {
+    // Not the request's own lock: offers and edits would wait while thousands are told.
+    await takeTurn(tx, `alert:${requestId}`);
     const request = await tx.db
       .selectFrom("requests")
       .selectAll()
       .where("id", "=", requestId)
-      .forNoKeyUpdate()
+      .forKeyShare()
       .executeTakeFirst();
     if (request && isOpen(tx, request)) await work(tx, request);
   });

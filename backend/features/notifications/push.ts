@@ -1,6 +1,5 @@
-import { sql } from "kysely";
-
 import type { Context, Scope, Viewer } from "../../context";
+import { takeTurn } from "../../db/turns";
 import { enqueue, type Job } from "../../jobs/job";
 import { actorName, noticeView } from "./notice-view";
 
@@ -10,9 +9,9 @@ const MOST_TRIES = 8;
 
 /** A phone has one token, so it leaves whichever session had it before. */
 export function registerPushToken(ctx: Context, viewer: Viewer, token: string): Promise<void> {
-  return ctx.transaction(async ({ db }) => {
-    await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(db);
-    const sessions = db.updateTable("sessions");
+  return ctx.transaction(async (tx) => {
+    await takeTurn(tx, `push:${token}`);
+    const sessions = tx.db.updateTable("sessions");
     await sessions.set({ push_token: null }).where("push_token", "=", token).execute();
     await sessions.set({ push_token: token }).where("id", "=", viewer.sessionId).execute();
   });

@@ -18,6 +18,7 @@ export interface ViewedRequestRow extends RequestRow {
   offer_count: number;
   my_offer: Pick<OfferRow, "id" | "status" | "price_minor" | "currency"> | null;
   trip_id: string | null;
+  carriers_alerted: number | null;
   viewer_verified: boolean;
 }
 
@@ -42,6 +43,9 @@ export function selectRequests(
       sql<string | null>`case when requests.booked_carrier_id is not null then
         (select id from trips where offer_id = requests.accepted_offer_id)
       end`.as("trip_id"),
+      sql<number | null>`case when requests.customer_id = ${viewerId} then
+        (select told from request_alerts where request_id = requests.id)
+      end`.as("carriers_alerted"),
       isVerifiedCarrier(viewerId).as("viewer_verified"),
     ]);
 }
@@ -107,7 +111,7 @@ export function requestView(
       price: fromMinorUnits(row.my_offer.price_minor),
       currency: row.my_offer.currency,
     },
-    carriersAlerted: row.carriers_alerted,
+    carriersAlerted: row.carriers_alerted ?? 0,
     needsNewDates: isInsider && isOpen && !urgent && row.date_to < dayAt(now, row.time_zone),
     createdAt: row.created_at.toISOString(),
     expiresAt: row.expires_at.toISOString(),

@@ -16,6 +16,7 @@ import type { Insertable } from "kysely";
 
 import type { Context, Scope, Transaction } from "../../context";
 import type { DealTables, RequestRow } from "../../db/tables/deals";
+import { takeTurn } from "../../db/turns";
 import { attachPhotos, photoUrl, releasePhotos } from "../media/attachments";
 import { resolvePlace } from "../places/resolve-place";
 import { isOpen, lockOwnRequest, updateRequest } from "./lifecycle";
@@ -74,11 +75,7 @@ export function publishRequest(
   return ctx.transaction(async (tx) => {
     const { id, emptyVehicleId } = input;
     // A retry that races the first call waits here for it to finish.
-    await tx.db
-      .selectNoFrom((eb) =>
-        eb.fn("pg_advisory_xact_lock", [eb.fn("hashtext", [eb.val(id)])]).as("turn"),
-      )
-      .execute();
+    await takeTurn(tx, id);
     const earlier = await tx.db
       .selectFrom("requests")
       .select("customer_id")
