@@ -8,6 +8,7 @@ import { expect, test, type Fixtures } from "./fixtures";
 import { isCallTo, pendingRequests } from "./network";
 import { phoneLayoutFaults } from "./phone-layout";
 import type { PictureOrder } from "./take-pictures";
+import { findMisfitText } from "./text-fit";
 import { ROOT } from "./web-export";
 
 type Reach = (fixtures: Fixtures) => Promise<Page>;
@@ -77,6 +78,7 @@ async function capture(page: Page, file: string, held?: EndpointName) {
     for (const width of order.widths) {
       await page.setViewportSize({ width, height: order.height });
       await settle(page, held);
+      expect.soft(await page.evaluate(findMisfitText), `Text at ${width} wide`).toEqual([]);
       if (wantsPictures) await page.screenshot({ path: `${file}.${theme}.${width}.png` });
       expect.soft(await phoneLayoutFaults(page), `Layout on a phone, ${width} wide`).toEqual([]);
     }

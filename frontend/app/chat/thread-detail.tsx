@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Page } from "@/components/ui/Page";
 import { QueryView } from "@/components/ui/QueryView";
@@ -6,10 +7,11 @@ import { useThread } from "@/hooks/threads";
 import { Conversation } from "./Conversation";
 
 export function ThreadDetail({ route }: ScreenProps<"Thread">): ReactElement {
+  const { t } = useTranslation();
   const thread = useThread(route.params.threadId);
   if (thread.data) return <Conversation key={thread.data.id} thread={thread.data} />;
   return (
-    <Page>
+    <Page title={t("common.tabs.messages")}>
       <QueryView query={thread}>{() => null}</QueryView>
     </Page>
   );
