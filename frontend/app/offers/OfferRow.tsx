@@ -38,11 +38,12 @@ export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
           </Row>
         </Column>
       </Row>
-      <Column gap={space.xs}>
+      <Text variant="small">{words.timing}</Text>
+      <Column gap={0}>
         {offer.history.at(-1)?.by === "customer" && (
           <Text variant="overline">{t("offers.priceOf.you")}</Text>
         )}
-        <Row spread wrap gap={space.sm} rowGap={2}>
+        <Row spread wrap gap={space.sm} rowGap={6}>
           <Row wrap gap={space.sm} style={styles.amounts}>
             <Text variant="title">{words.price}</Text>
             <Text variant="small">{words.converted}</Text>
@@ -56,14 +57,13 @@ export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
             </Row>
           )}
         </Row>
-        <Text variant="small">{words.timing}</Text>
       </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, padding: space.lg },
+  card: { gap: space.sm, padding: space.lg },
   amounts: { alignItems: "baseline", rowGap: 0, flexShrink: 1 },
   marks: { flexShrink: 1 },
 });

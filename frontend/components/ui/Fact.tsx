@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { Column } from "./Column";
+import { StyleSheet, View } from "react-native";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
@@ -12,26 +11,27 @@ interface FactProps {
 
 export function Fact({ label, value, hint }: FactProps): ReactElement {
   return (
-    <Row accessible style={styles.fact}>
-      <Text variant="small" style={styles.label}>
-        {label}
-      </Text>
-      <Column grow gap={0}>
+    <View accessible>
+      <Row style={styles.fact}>
+        <Text variant="small" style={styles.label}>
+          {label}
+        </Text>
         <Text variant="label" style={styles.value}>
           {value}
         </Text>
-        {hint ? (
-          <Text variant="caption" style={styles.value}>
-            {hint}
-          </Text>
-        ) : null}
-      </Column>
-    </Row>
+      </Row>
+      {hint ? (
+        <Text variant="caption" style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fact: { alignItems: "flex-start" },
   label: { maxWidth: "55%" },
-  value: { textAlign: "right" },
+  value: { flex: 1, textAlign: "right" },
+  hint: { textAlign: "right" },
 });

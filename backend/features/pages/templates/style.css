@@ -66,7 +66,7 @@ main {
 
 h1 {
   margin: 0;
-  font-size: 1.75rem;
+  font-size: clamp(1.375rem, 7vw, 1.75rem);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
