@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // Enough to fill two cores, and few enough for PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     projects: [
       { test: { name: "rules", include: ["{domain,locales}/**/*.test.ts"] } },
       {
