@@ -21,7 +21,8 @@ export function liveOn(io: SocketServer): Live {
     emit(userIds, name, ...payload) {
       if (userIds.length > 0) io.to(userIds).emit(name, ...(payload as never));
     },
-    disconnect: (room) => io.in(room).disconnectSockets(true),
+    // The app hangs up the transport itself; doing it here too would cut off its goodbye.
+    disconnect: (room) => io.in(room).disconnectSockets(),
     async connectedAmong(userIds) {
       const sockets = userIds.length > 0 ? await io.in(userIds).fetchSockets() : [];
       return new Set(sockets.map((socket) => socket.data.userId));
