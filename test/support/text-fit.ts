@@ -1,6 +1,8 @@
 /** Runs in the page, and lists the text that a reader could not take in whole. */
 export function findMisfitText(): string[] {
   const SLACK = 1;
+  const SOFT_HYPHEN = "\u00AD";
+  const WORD = /[\p{L}\p{N}\u00AD]+/gu;
   const faults = new Set<string>();
 
   function boxesOf(node: Node, start: number, end: number): DOMRect[] {
@@ -35,9 +37,9 @@ export function findMisfitText(): string[] {
         faults.add(`cut short: ${node.textContent}`);
       continue;
     }
-    for (const { 0: word, index } of (node.textContent ?? "").matchAll(/[\p{L}\p{N}]+/gu)) {
+    for (const { 0: word, index } of (node.textContent ?? "").matchAll(WORD)) {
       const [box, ...rest] = boxesOf(node, index, index + word.length);
-      if (!box) continue;
+      if (!box || word.includes(SOFT_HYPHEN)) continue;
       if (rest.some(({ top }) => top >= box.top + box.height / 2)) faults.add(`broken: ${word}`);
       else if (sticksOut(box, element)) faults.add(`sticks out: ${node.textContent}`);
     }
