@@ -52,6 +52,44 @@ test("a hidden message, review or name is out of sight everywhere", async () => 
   expect(JSON.stringify(seen)).not.toContain("Insultă");
 });
 
+test("a reported carrier is listed with all that they typed, and hiding takes it off their profile", async () => {
+  const { customer, carrier, offer } = await server.negotiation({}, { note: "Notă urâtă" });
+  const truck = await carrier.postTruck({ note: "Anunț urât" });
+  const claim = (companyName) =>
+    carrier.call("POST /carriers/verify", { body: { taxId: carrier.taxId, companyName } });
+  await say(await carrier.connect(), offer.threadId, "Bună ziua");
+  await claim("Insultă SRL");
+  await customer.call("POST /reports", {
+    body: { subject: "profile", subjectId: carrier.id, reason: "illegal" },
+  });
+  expect(await list("reports")).toMatch(/Insultă SRL.*Anunț urât.*Notă urâtă/s);
+
+  await act("hide", "profile", carrier.id);
+  const profile = () => customer.call("GET /carriers/:userId", { params: { userId: carrier.id } });
+  const seen = await Promise.all([
+    profile(),
+    customer.call("GET /offers/:id", { params: offer }),
+    customer.list("GET /threads"),
+    customer.list("GET /notifications"),
+  ]);
+  expect(JSON.stringify(seen)).not.toContain("Insultă");
+
+  await carrier.call("PATCH /me", { body: { displayName: "Ion Radu" } });
+  await claim(carrier.companyName);
+  await expect.poll(profile).toMatchObject({ verification: "verified" });
+  expect((await customer.attempt("GET /empty-vehicles/:id", { params: truck })).status).toBe(404);
+});
+
+test("hiding a verified carrier's profile keeps the registered name and the badge", async () => {
+  const carrier = await server.carrier();
+  await act("hide", "profile", carrier.id);
+  expect(await carrier.call("GET /carriers/me")).toMatchObject({
+    displayName: null,
+    companyName: carrier.companyName,
+    verification: "verified",
+  });
+});
+
 test("the real command suspends a user on a running server, until they are reinstated", async () => {
   const { customer, carrier, offer } = await server.negotiation();
   const socket = await carrier.connect();

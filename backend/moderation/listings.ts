@@ -18,6 +18,7 @@ export const LISTINGS: Record<string, Listing> = {
       const reports = await db
         .selectFrom("reports")
         .innerJoin("users", "users.id", "reports.author_id")
+        .leftJoin("carriers", "carriers.user_id", "users.id")
         .select([
           "number",
           "reports.created_at",
@@ -28,6 +29,7 @@ export const LISTINGS: Record<string, Listing> = {
           "subject_id",
           "author_id",
           "display_name as author_name",
+          "company_name as author_company",
           "content",
           sql<string[]>`array(
             select unnest(photo_ids) from requests where id = subject_id

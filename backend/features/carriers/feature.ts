@@ -2,7 +2,7 @@ import type { Feature } from "../../feature";
 import { checkCompanies } from "./company-check";
 import { readDashboardCounts } from "./dashboard";
 import { changeCoverage, eraseCarrier, readCarrier } from "./profile";
-import { verifyCompany } from "./verification";
+import { hideClaimedName, verifyCompany } from "./verification";
 
 export const carriers: Feature = {
   routes: {
@@ -14,5 +14,8 @@ export const carriers: Feature = {
       readCarrier(ctx, viewer.id, params.userId),
   },
   jobs: [checkCompanies],
-  listeners: { "account.deleting": (tx, { userId }) => eraseCarrier(tx, userId) },
+  listeners: {
+    "account.deleting": (tx, { userId }) => eraseCarrier(tx, userId),
+    "content.hidden": (tx, { subject, id }) => subject === "profile" && hideClaimedName(tx, id),
+  },
 };

@@ -14,6 +14,7 @@ import { readCarrier } from "./profile";
 
 const FIRST_PAUSE_MS = 10;
 const LONGEST_PAUSE_MS = 160;
+const HIDDEN_NAME = "•••";
 
 async function claimCompany(
   tx: Transaction,
@@ -70,4 +71,15 @@ export async function releaseTaxId(tx: Transaction, typedTaxId: string): Promise
   tx.tell([carrier.user_id], { resource: "carrier" });
   await tx.announce("carrier.checkedLater", { carrier });
   return carrier.user_id;
+}
+
+/** For the operator. A verified name stays: it is the registry's, not something that its owner typed. */
+export async function hideClaimedName(tx: Transaction, userId: string): Promise<void> {
+  await tx.db
+    .updateTable("carriers")
+    .set({ ...rejection("name_mismatch"), company_name: HIDDEN_NAME })
+    .where("user_id", "=", userId)
+    .where("verification", "<>", "verified")
+    .execute();
+  tx.tell([userId], { resource: "carrier" });
 }

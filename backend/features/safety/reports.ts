@@ -5,6 +5,8 @@ import { sql, type RawBuilder } from "kysely";
 import type { Scope } from "../../context";
 import { notFound } from "../../refusals";
 
+const MOST_TEXTS_COPIED = 50;
+
 type Lookup = (
   id: string,
   reporterId: string,
@@ -19,9 +21,20 @@ const LOOKUPS: Record<ReportSubject, Lookup> = {
     select sender_id as author_id, text as content
     from messages where id = ${id} and ${reporterId} in (sender_id, receiver_id)`,
   review: (id) => sql`select author_id, comment as content from reviews where id = ${id}`,
-  // The name is not copied, so that it goes when the account does.
-  profile: (id) => sql`
-    select id as author_id, '' as content from users where id = ${id} and deleted_at is null`,
+  // Empty vehicles and offers' notes have no report of their own, so their words are copied here.
+  // Names are not, so that they go when the account does.
+  profile: (id, reporterId) => sql`
+    select id as author_id, array_to_string(array(
+      select concat_ws(' ', capacity, nullif(note, '')) from empty_vehicles
+      where carrier_id = users.id and deleted_at is null
+      union all
+      select entry->>'note'
+      from offers join requests on requests.id = request_id, jsonb_array_elements(history) entry
+      where entry->>'note' <> '' and (entry->>'by', carrier_id, customer_id)
+        in (('carrier', users.id, ${reporterId}::uuid), ('customer', ${reporterId}::uuid, users.id))
+      limit ${MOST_TEXTS_COPIED}
+    ), ' | ') as content
+    from users where id = ${id} and deleted_at is null`,
 };
 
 /** Reporting the same thing again, before it is settled, rewords the report. */
