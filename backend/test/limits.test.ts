@@ -1,9 +1,10 @@
 import { LIMITS } from "@incotro/domain/limits";
 import { once } from "node:events";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { serverForFile } from "./server-for-file";
 import { say } from "./talk";
+import { startTestServer } from "./test-server";
 
 const WRITES_PER_MINUTE = 20;
 const [server, direct, proxied] = await Promise.all(
@@ -70,6 +71,24 @@ test("a proxy's header names the caller only when the settings trust that proxy"
   }
   expect(await refusalsOf(direct)).toBe(3);
   expect(await refusalsOf(proxied)).toBe(0);
+});
+
+test("a process that lags gives 503 and says when to retry, then serves again", async () => {
+  const lagging = await startTestServer({ env: { EVENT_LOOP_DELAY_MS: "40" } });
+  const health = () => fetch(`${lagging.url}/health`);
+  // The server shares this event loop, and each turn of it is held up.
+  const stall = setInterval(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 70));
+  onTestFinished(() => {
+    clearInterval(stall);
+    return lagging.close();
+  });
+
+  let answer;
+  await expect.poll(async () => (answer = await health()).status).toBe(503);
+  clearInterval(stall);
+  expect(answer.headers.get("retry-after")).toBe("5");
+  expect(await answer.json()).toMatchObject({ error: { code: "unavailable" } });
+  await expect.poll(async () => (await health()).status).toBe(200);
 });
 
 test("a phone is told to keep no answer in its HTTP cache", async () => {
