@@ -3,11 +3,15 @@ import pg from "pg";
 
 const NO_SUCH_DATABASE = "3D000";
 
-async function run(url: URL, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 5000 });
+export async function queryOnce(
+  address: string,
+  statement: string,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString: address, connectionTimeoutMillis: 5000 });
   try {
     await client.connect();
-    await client.query(statement);
+    return await client.query(statement, values);
   } finally {
     await client.end();
   }
@@ -16,10 +20,13 @@ async function run(url: URL, statement: string): Promise<void> {
 export async function createDatabaseIfMissing(address: string): Promise<void> {
   try {
     const url = new URL(address);
-    await run(url, "select").catch((error: pg.DatabaseError) => {
+    await queryOnce(address, "select").catch((error: pg.DatabaseError) => {
       if (error.code !== NO_SUCH_DATABASE) throw error;
       const name = pg.escapeIdentifier(decodeURIComponent(url.pathname.slice(1)));
-      return run(Object.assign(url, { pathname: "postgres" }), `create database ${name}`);
+      return queryOnce(
+        Object.assign(url, { pathname: "postgres" }).href,
+        `create database ${name}`,
+      );
     });
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;

@@ -8,9 +8,9 @@ import { createDatabase } from "@incotro/backend/test/database";
 import { OFFER_STATUSES } from "@incotro/domain/negotiation";
 import { REQUEST_STATUSES } from "@incotro/domain/requests";
 import { TRIP_STATUSES } from "@incotro/domain/trip-rules";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 
-import { createDatabaseIfMissing } from "./database";
+import { createDatabaseIfMissing, queryOnce } from "./database";
 import { serveDevPage } from "./dev-page";
 import { addSampleDataOnce } from "./sample/add-sample-data";
 import { PEOPLE } from "./sample/people";
@@ -20,6 +20,20 @@ import { createStandIns } from "./stand-ins";
 const database = await createDatabase();
 const MEDIA_DIR = await mkdtemp(join(tmpdir(), "incotro-media-"));
 const settings = { ...devSettings(), DATABASE_URL: database.url, MEDIA_DIR, PORT: 0 };
+
+/** Stops the stories at their first photo, which finds a file where its folder should be. */
+async function cutSampleDataShort(DATABASE_URL) {
+  const broken = {
+    ...settings,
+    DATABASE_URL,
+    MEDIA_DIR: import.meta.filename,
+    LOG_LEVEL: "silent",
+  };
+  await expect(addSampleDataOnce(broken)).rejects.toThrow("POST /media");
+}
+
+// So the tests below also hold that the start after an interrupted one gives the whole sample.
+await cutSampleDataShort(database.url);
 await addSampleDataOnce(settings);
 
 const standIns = createStandIns(settings);
@@ -67,6 +81,21 @@ test("sample data is added only once", async () => {
   const before = await ioana.list("GET /requests");
   await addSampleDataOnce(settings);
   expect(await ioana.list("GET /requests")).toHaveLength(before.length);
+});
+
+test("an interrupted sample is left alone once a developer has used its database", async () => {
+  const used = await createDatabase();
+  onTestFinished(used.drop);
+  const emails = async () => (await queryOnce(used.url, "select email from users order by 1")).rows;
+  await cutSampleDataShort(used.url);
+  await queryOnce(
+    used.url,
+    "insert into users (email, locale, created_at) values ('me@example.com', 'ro', now())",
+  );
+  const before = await emails();
+
+  await addSampleDataOnce({ ...settings, DATABASE_URL: used.url });
+  expect(await emails()).toEqual(before);
 });
 
 test("the dev page shows mail as text, and only to its own origin", async () => {

@@ -12,6 +12,7 @@ import { playFinishedTrips } from "./stories/finished-trips";
 import { playLoadsAndTrucks } from "./stories/loads-and-trucks";
 import { playNegotiations } from "./stories/negotiations";
 import { playTripsUnderWay } from "./stories/trips-under-way";
+import { clearUnfinishedSampleData, whileMarkedUnfinished } from "./unfinished-mark";
 
 const STORIES = [
   playFinishedTrips,
@@ -44,6 +45,7 @@ async function signUp(
 
 /** Fills an empty database by playing the last weeks through a server whose clock is set back. */
 export async function addSampleDataOnce(settings: Settings): Promise<void> {
+  await clearUnfinishedSampleData(settings.DATABASE_URL);
   const standIns = createStandIns(settings);
   let millisBehind = 0;
   const server = await startServer({
@@ -60,16 +62,18 @@ export async function addSampleDataOnce(settings: Settings): Promise<void> {
   try {
     if (await db.selectFrom("users").select("id").limit(1).executeTakeFirst()) return;
     console.log("Adding sample data…");
-    await ago({ days: 90 });
-    const actors = new Map<string, Actor>();
-    for (const [name, person] of Object.entries(PEOPLE)) {
-      actors.set(name, await signUp(server, standIns, person, `0700 000 ${101 + actors.size}`));
-    }
-    const stage = { ...Object.fromEntries(actors), ago } as Stage;
-    for (const play of STORIES) await play(stage);
-    await ago({ days: 0 });
-    // Mail about all this would otherwise flood the terminal at the first start.
-    await db.updateTable("notices").set({ mail_lane: null }).execute();
+    await whileMarkedUnfinished(settings.DATABASE_URL, async () => {
+      await ago({ days: 90 });
+      const actors = new Map<string, Actor>();
+      for (const [name, person] of Object.entries(PEOPLE)) {
+        actors.set(name, await signUp(server, standIns, person, `0700 000 ${101 + actors.size}`));
+      }
+      const stage = { ...Object.fromEntries(actors), ago } as Stage;
+      for (const play of STORIES) await play(stage);
+      await ago({ days: 0 });
+      // Mail about all this would otherwise flood the terminal at the first start.
+      await db.updateTable("notices").set({ mail_lane: null }).execute();
+    });
   } finally {
     await server.close();
   }
