@@ -5,6 +5,7 @@ import type { EndpointName } from "@incotro/domain/api/endpoints";
 import { Refusal } from "@incotro/domain/errors";
 import { languageSchema } from "@incotro/domain/accounts";
 import { expect, test, type Fixtures } from "./fixtures";
+import { setTextScale } from "./large-text";
 import { isCallTo, pendingRequests } from "./network";
 import { phoneLayoutFaults } from "./phone-layout";
 import type { PictureOrder } from "./take-pictures";
@@ -18,7 +19,8 @@ type State = "ready" | "loading" | "error";
 const wantsPictures = Boolean(process.env.PICTURE_ORDER);
 const order: PictureOrder = process.env.PICTURE_ORDER
   ? JSON.parse(process.env.PICTURE_ORDER)
-  : { languages: ["ro"], themes: ["light"], widths: [390], height: 844 };
+  : { languages: ["ro"], themes: ["light"], widths: [390], height: 844, textScale: 1 };
+const scalesText = order.textScale !== 1;
 
 /** Resolves once fonts and images are in, and some frames have passed with no element changing. */
 function nextStillFrames() {
@@ -106,6 +108,7 @@ export function scene(name: string, reach: Reach, { loads }: { loads?: EndpointN
       test.describe(code, () => {
         test.use({ language: languageSchema.parse(code) });
         test(title, async ({ server, open, t, language, preparations }, { titlePath }) => {
+          if (scalesText) preparations.push((page) => setTextScale(page, order.textScale));
           if (loads && state !== "ready") {
             preparations.push((page) => page.route("**", stage(state, loads)));
           }
@@ -117,7 +120,8 @@ export function scene(name: string, reach: Reach, { loads }: { loads?: EndpointN
               .waitFor();
           }
           const flow = path.parse(titlePath[0] ?? "").name;
-          const file = path.join(ROOT, "screens", flow, `${title}.${language}`);
+          const size = scalesText ? `.text-${order.textScale}` : "";
+          const file = path.join(ROOT, "screens", flow, `${title}.${language}${size}`);
           await capture(page, file, state === "loading" ? loads : undefined);
         });
       });

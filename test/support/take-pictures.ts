@@ -1,4 +1,4 @@
-// npm run screens -- [flow…] [--scene name] [--lang ro,de] [--theme dark] [--width 320] [--height 1500]
+// npm run screens -- [flow…] [--scene name] [--lang ro,de] [--theme dark] [--width 320] [--height 1500] [--text 1.5]
 import { spawnSync } from "node:child_process";
 import { parseArgs } from "node:util";
 
@@ -7,6 +7,7 @@ export interface PictureOrder {
   themes: string[];
   widths: number[];
   height: number;
+  textScale: number;
 }
 
 const { values, positionals: flows } = parseArgs({
@@ -17,6 +18,7 @@ const { values, positionals: flows } = parseArgs({
     theme: { type: "string", default: "light,dark" },
     width: { type: "string", default: "390,320" },
     height: { type: "string", default: "844" },
+    text: { type: "string", default: "1" },
   },
 });
 
@@ -25,6 +27,7 @@ const order: PictureOrder = {
   themes: values.theme.split(","),
   widths: values.width.split(",").map(Number),
   height: Number(values.height),
+  textScale: Number(values.text),
 };
 const files = flows.map((flow) => `test/screens/${flow}`);
 const { status } = spawnSync(
