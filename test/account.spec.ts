@@ -1,5 +1,7 @@
 import { readFile } from "node:fs/promises";
+import { startReportOnCarrier } from "./support/carriers";
 import { expect, test } from "./support/fixtures";
+import { expectLegalPagesToOpen } from "./support/legal-pages";
 import { enterByCode, field, tap } from "./support/sign-in";
 
 test("nothing of one account shows or arrives after another signs in on the phone", async ({
@@ -76,7 +78,7 @@ test("a notification opens its subject, and a toggle stops the next one", async 
   expect(await noticesOf()).toEqual([{ ...notice, readAt: expect.any(String) }]);
 });
 
-test("Account says when notifications are denied, and saves a changed profile", async ({
+test("Account says when notifications are denied, opens the legal pages, and saves a changed profile", async ({
   server,
   open,
   t,
@@ -88,6 +90,7 @@ test("Account says when notifications are denied, and saves a changed profile", 
     { permissions: ["geolocation"] },
   );
   await expect(page.getByText(t("account.notifications.denied"))).toBeVisible();
+  await expectLegalPagesToOpen(page, t, "button");
 
   await tap(page, t("account.profile.title"));
   await field(page, t("account.profile.name")).fill("Ana Maria Pop");
@@ -110,14 +113,7 @@ test("a profile can be reported, and its owner blocked and unblocked", async ({
   open,
   t,
 }) => {
-  const [customer, carrier] = await Promise.all([server.customer(), server.carrier()]);
-  const page = await open(customer, {
-    screen: "CarrierProfile",
-    params: { carrierId: carrier.id },
-  });
-
-  await tap(page, t("safety.menu"));
-  await tap(page, t("safety.report.profile"));
+  const { carrier, page } = await startReportOnCarrier({ server, open, t });
   await tap(page, t("safety.send"));
   await expect(page.getByRole("alert")).toHaveText(t("errors.field.required"));
   await page.getByRole("radio", { name: t("safety.reason.fraud") }).click();

@@ -174,7 +174,7 @@ test("check 10: Emergencies lists the carrier's own county first", async ({ serv
   }).toPass();
 });
 
-test("the dashboard follows a load from question and offer to trip, and drops one that has closed", async ({
+test("the dashboard follows a load from question and offer to trip and backing out, and drops one that has closed", async ({
   server,
   open,
   t,
@@ -214,4 +214,16 @@ test("the dashboard follows a load from question and offer to trip, and drops on
   await expect(button(page, `${t("carrier.section.activeTrips")}: 1`)).toBeVisible();
   await expect(button(page, `${t("carrier.section.myOffers")}: 0`)).toBeVisible();
   await expect(heading(page, t("carrier.forYou.empty.title"))).toBeVisible();
+
+  await tap(page, `${t("carrier.section.activeTrips")}: 1`);
+  await page.getByRole("main").getByRole("button", { name: "Sibiu" }).click();
+  await tap(page, t("trips.callOff.carrier.action"));
+  await field(page, t("trips.callOff.reason")).fill("The van broke down");
+  await tap(page, t("trips.callOff.carrier.action"));
+  await expect(page.getByText(t("trips.cancelled.backed_out"))).toBeVisible();
+  await expect(page.getByText(/\+40 722/)).toHaveCount(0);
+  expect(await customer.list("GET /trips")).toMatchObject([
+    { cancellation: { kind: "backed_out", reason: "The van broke down" } },
+  ]);
+  expect((await customer.call("GET /requests/:id", { params: request })).status).toBe("open");
 });

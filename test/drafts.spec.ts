@@ -3,16 +3,14 @@ import { addMinutes, endOfDay, HOME_TIME_ZONE } from "@incotro/domain/days";
 import { DateTime } from "luxon";
 import { expect, test } from "./support/fixtures";
 import { goOffline, goOnline } from "./support/network";
-import { posting } from "./support/posting";
+import { customerAtHome, posting } from "./support/posting";
 
 test("a queued request whose dates have passed waits on Home, and takes a day picked just after midnight", async ({
   server,
   open,
   t,
 }) => {
-  const customer = await server.customer();
-  const page = await open(customer);
-  const app = posting(page, t);
+  const { customer, page, app } = await customerAtHome({ server, open, t });
   await app.freightUpTo("details");
   await app.addPhotos("blue");
   await goOffline(page);

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { chatting, say, storedTexts, threadScreen } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import { goOffline, goOnline } from "./support/network";
-import { posting } from "./support/posting";
+import { customerAtHome, posting } from "./support/posting";
 import { askForCode, field, tap } from "./support/sign-in";
 
 const storedOn = (page: Page) => page.evaluate(() => Object.values(localStorage).join());
@@ -12,9 +12,7 @@ test("check 12: a request finished offline is kept, with its photos and across a
   open,
   t,
 }) => {
-  const customer = await server.customer();
-  const page = await open(customer);
-  const app = posting(page, t);
+  const { customer, page, app } = await customerAtHome({ server, open, t });
   const published = async () => (await customer.call("GET /requests")).items;
   await app.freightUpTo("details");
 

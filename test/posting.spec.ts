@@ -1,7 +1,7 @@
 import { PINS } from "@incotro/backend/test/samples";
 import sharp from "sharp";
 import { expect, test } from "./support/fixtures";
-import { posting, standingAt } from "./support/posting";
+import { customerAtHome, posting, standingAt } from "./support/posting";
 
 const onlyRequestOf = async (customer) => {
   const { items } = await customer.call("GET /requests");
@@ -27,9 +27,7 @@ test("check 2: freight posted in three steps is open, with both photos and a ref
   open,
   t,
 }) => {
-  const customer = await server.customer();
-  const page = await open(customer);
-  const app = posting(page, t);
+  const { customer, page, app } = await customerAtHome({ server, open, t });
   const portraitStoredSideways = await sharp({
     create: { width: 2400, height: 1200, channels: 3, background: "red" },
   })

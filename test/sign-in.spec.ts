@@ -1,5 +1,6 @@
 import { translatorFor } from "@incotro/locales/translator";
 import { expect, test } from "./support/fixtures";
+import { expectLegalPagesToOpen } from "./support/legal-pages";
 import {
   addAuthenticator,
   askForCode,
@@ -51,7 +52,7 @@ test("a wrong, used or expired code shows an error and stays on the screen", asy
   await expect(page.getByRole("heading", { name: t("signIn.language.title") })).toBeVisible();
 });
 
-test("a new account keeps its language, and its phone number as it was meant", async ({
+test("a newcomer reads the terms in their language, and the account keeps it and the phone number as meant", async ({
   server,
   open,
   t,
@@ -61,6 +62,7 @@ test("a new account keeps its language, and its phone number as it was meant", a
   await page.getByRole("radio", { name: "Română" }).click();
   const ro = translatorFor("ro");
   await tap(page, ro("common.continue"));
+  await expectLegalPagesToOpen(page, ro, "link");
 
   await field(page, ro("account.profile.phone")).fill("0722");
   await tap(page, ro("signIn.profile.submit"));

@@ -1,3 +1,4 @@
+import { startReportOnCarrier } from "../support/carriers";
 import { goOffline } from "../support/network";
 import { scene } from "../support/scenes";
 import { addAuthenticator, tap } from "../support/sign-in";
@@ -46,13 +47,4 @@ scene("blocked", async ({ server, open }) => {
   return open(customer, { screen: "BlockedPeople" });
 });
 
-scene("report", async ({ server, open, t }) => {
-  const [customer, carrier] = await Promise.all([server.customer(), server.carrier()]);
-  const page = await open(customer, {
-    screen: "CarrierProfile",
-    params: { carrierId: carrier.id },
-  });
-  await tap(page, t("safety.menu"));
-  await tap(page, t("safety.report.profile"));
-  return page;
-});
+scene("report", async (fixtures) => (await startReportOnCarrier(fixtures)).page);

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { Fixtures } from "./fixtures";
+import { tap } from "./sign-in";
 
 export const CARRIER_TAB = { screen: "Tabs", params: { screen: "Carrier" } };
 
@@ -24,4 +25,16 @@ export function makePending(server: Fixtures["server"], carrier) {
     })
     .where("user_id", "=", carrier.id)
     .execute();
+}
+
+/** A new customer opens the form for reporting a new carrier's profile. */
+export async function startReportOnCarrier({ server, open, t }: Omit<Fixtures, "language">) {
+  const [customer, carrier] = await Promise.all([server.customer(), server.carrier()]);
+  const page = await open(customer, {
+    screen: "CarrierProfile",
+    params: { carrierId: carrier.id },
+  });
+  await tap(page, t("safety.menu"));
+  await tap(page, t("safety.report.profile"));
+  return { carrier, page };
 }

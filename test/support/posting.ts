@@ -84,3 +84,10 @@ export function posting(page: Page, t: Fixtures["t"]) {
       page.getByText(text, { exact: true }).filter({ visible: true }),
   };
 }
+
+/** A new customer, with the app open on Home. */
+export async function customerAtHome({ server, open, t }: Omit<Fixtures, "language">) {
+  const customer = await server.customer();
+  const page = await open(customer);
+  return { customer, page, app: posting(page, t) };
+}
