@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { launchOptions } from "./test/support/chromium";
+import { FOR_BRIEF_PAGES, launchOptions } from "./test/support/chromium";
 
 export default defineConfig({
   globalSetup: "./test/support/web-export.ts",
@@ -13,8 +13,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: "Europe/Bucharest",
     actionTimeout: 20_000,
-    screenshot: "only-on-failure",
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(FOR_BRIEF_PAGES),
   },
   projects: [
     { name: "flows", testDir: "test", testMatch: "*.spec.ts" },

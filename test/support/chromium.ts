@@ -13,6 +13,17 @@ const PLAYWRIGHT_FEATURES = [
   "PaintHolding,AvoidUnnecessaryBeforeUnloadCheckSync,AvoidCorsURLLoaderRestartOnRedirect",
 ];
 
+interface Tuning {
+  disabledFeatures?: string[];
+  args?: string[];
+}
+
+/** A test's phone shows one page for seconds, so spare processes and optimising compilers only cost CPU. */
+export const FOR_BRIEF_PAGES: Tuning = {
+  disabledFeatures: ["SpareRendererForSitePerProcess", "RenderDocument"],
+  args: ["--disable-site-isolation-trials", "--js-flags=--no-maglev --no-turbofan"],
+};
+
 function findChromium() {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
@@ -22,15 +33,16 @@ function findChromium() {
 }
 
 /** The system's Chromium, able to reach nothing but this computer. */
-export function launchOptions() {
+export function launchOptions({ disabledFeatures = [], args = [] }: Tuning = {}) {
   return {
     executablePath: findChromium(),
     args: [
       "--disable-background-networking",
       "--disable-gpu",
       "--disable-quic",
-      `--disable-features=${[COSTLY_FEATURES, ...PLAYWRIGHT_FEATURES].join()}`,
+      `--disable-features=${[COSTLY_FEATURES, ...PLAYWRIGHT_FEATURES, ...disabledFeatures].join()}`,
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
+      ...args,
     ],
   };
 }

@@ -4,8 +4,9 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
+  type TestInfo,
 } from "@playwright/test";
-import { startTestServer } from "@incotro/backend/test/test-server";
+import type { startTestServer } from "@incotro/backend/test/test-server";
 import type { Language } from "@incotro/domain/languages";
 import { translatorFor } from "@incotro/locales/translator";
 import { watchConsole } from "./console";
@@ -34,18 +35,32 @@ function addressOf(to: Destination, token?: string) {
   return `${typeof to === "string" ? to : "/"}${fragment.size > 0 ? `#${fragment}` : ""}`;
 }
 
+/** Playwright's own "only-on-failure" pictures every phone that closes, in case the test fails later. */
+async function attachPictures(phones: BrowserContext[], testInfo: TestInfo) {
+  const pages = phones.flatMap((phone) => phone.pages());
+  await Promise.allSettled(
+    pages.map(async (page, index) => {
+      const path = testInfo.outputPath(`test-failed-${index + 1}.png`);
+      await page.screenshot({ path, timeout: 5000 });
+      testInfo.attachments.push({ name: "screenshot", path, contentType: "image/png" });
+    }),
+  );
+}
+
 export const test = base.extend<Fixtures & { preparations: ((page: Page) => Promise<unknown>)[] }>({
   language: ["en", { option: true }],
   t: ({ language }, use) => use(translatorFor(language)),
   preparations: ({}, use) => use([]),
 
   async server({}, use) {
+    // Imported here, so that the process that only lists the tests doesn't load the server.
+    const { startTestServer } = await import("@incotro/backend/test/test-server");
     const server = await startTestServer({ extend: serveWebApp });
     await use(server);
     await server.close();
   },
 
-  async open({ browser, server, language, preparations }, use) {
+  async open({ browser, server, language, preparations }, use, testInfo) {
     const phones: BrowserContext[] = [];
     const faults: string[] = [];
 
@@ -67,6 +82,7 @@ export const test = base.extend<Fixtures & { preparations: ((page: Page) => Prom
       return page;
     });
 
+    if (testInfo.errors.length > 0 || faults.length > 0) await attachPictures(phones, testInfo);
     await Promise.all(phones.map((phone) => phone.close()));
     expect(faults, "Errors in the browser's console").toEqual([]);
   },

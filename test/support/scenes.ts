@@ -1,5 +1,4 @@
 import path from "node:path";
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page, Route } from "@playwright/test";
 import type { EndpointName } from "@incotro/domain/api/endpoints";
 import { Refusal } from "@incotro/domain/errors";
@@ -10,6 +9,7 @@ import { isCallTo, pendingRequests } from "./network";
 import { phoneLayoutFaults } from "./phone-layout";
 import type { PictureOrder } from "./take-pictures";
 import { findMisfitText } from "./text-fit";
+import { seriousWcagFaults } from "./wcag";
 import { ROOT } from "./web-export";
 
 type Reach = (fixtures: Fixtures) => Promise<Page>;
@@ -59,15 +59,7 @@ async function settle(page: Page, held?: EndpointName) {
 }
 
 async function inspect(page: Page, variant: string) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ["violations"] })
-    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
-    .setLegacyMode() // Saves opening a second page, which only cross-origin frames need.
-    .analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect.soft(serious, `WCAG faults in ${variant}`).toEqual([]);
+  expect.soft(await seriousWcagFaults(page), `WCAG faults in ${variant}`).toEqual([]);
 
   const text = await page.locator("body").innerText();
   const leaks = text.match(/\{\{.*?\}\}|\bundefined\b|\bNaN\b|^[a-z][A-Za-z]+(\.\w+)+$/gm);

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import type { FastifyInstance } from "fastify";
 import sirv from "sirv";
@@ -32,9 +33,11 @@ export default function exportWebApp() {
   if (existsSync(STAMP) && readFileSync(STAMP, "utf8") === sources) return;
 
   console.log("Building the app for the browser…");
+  // Left to itself, Metro uses only one of two cores.
+  const workers = availableParallelism() === 2 ? ["--max-workers", "2"] : [];
   execFileSync(
     "npx",
-    ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", EXPORT],
+    ["expo", "export", "--platform", "web", "--no-minify", "--output-dir", EXPORT, ...workers],
     {
       cwd: path.join(ROOT, "dev"),
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
@@ -52,6 +55,12 @@ export function isAppFile(url: URL) {
 /** Sent by phones that have the app. Others get the server's page for a link, as in real life. */
 export const HAS_APP_HEADER = "x-has-app";
 
+const HEADERS_OF_SERVER_PAGES = [
+  "content-security-policy",
+  "cross-origin-opener-policy",
+  "origin-agent-cluster",
+];
+
 /** Serves the built app from the server's own origin, as passkeys and links need. */
 export function serveWebApp(http: FastifyInstance) {
   const files = sirv(EXPORT, { single: true, dotfiles: true });
@@ -59,7 +68,7 @@ export function serveWebApp(http: FastifyInstance) {
     const url = new URL(request.url, "http://localhost");
     if (!request.headers[HAS_APP_HEADER] || !isAppFile(url)) return done();
     reply.hijack();
-    reply.raw.removeHeader("content-security-policy"); // Written for the server's own pages.
+    for (const name of HEADERS_OF_SERVER_PAGES) reply.raw.removeHeader(name);
     files(request.raw, reply.raw);
   });
 }
