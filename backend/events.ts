@@ -35,7 +35,8 @@ export interface Events {
   "trip.changed": { trip: TripRow };
   "review.written": { review: ReviewRow };
 
-  "message.sent": { message: MessageRow; thread: ThreadRow };
+  /** By any users, oldest first. */
+  "messages.sent": { sent: { message: MessageRow; thread: ThreadRow }[] };
   "thread.read": { threadId: string; readerId: string };
 
   /** Each feature removes its part, or refuses. The user's row is still whole. */

@@ -1,7 +1,7 @@
 import { Refusal } from "@incotro/domain/errors";
 import type { Page } from "@incotro/domain/fields";
 import { LIMITS } from "@incotro/domain/limits";
-import { sql, type Expression, type SelectQueryBuilder } from "kysely";
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from "kysely";
 
 export interface Order {
   /** Whole-number columns or expressions that together are unique, such as `["active", "seq"]`. */
@@ -35,6 +35,19 @@ export function seek<DB, Table extends keyof DB, Row>(
     .select(sql<string>`concat_ws('_', ${sql.join(keys)})`.as("cursor"))
     .limit(sql.lit(LIMITS.pageSize + 1))
     .$castTo();
+}
+
+/**
+ * A page from each list's own index, for the caller to `seek` the first page of. With an OR in
+ * their place, a busy carrier's whole history would be sorted.
+ */
+export function seekAmong<DB, Table extends keyof DB, Row>(
+  lists: SelectQueryBuilder<DB, Table, Row>[],
+  order: Order,
+  cursor: string | undefined,
+): RawBuilder<Row> {
+  const pages = lists.map((list) => seek(list, order, cursor));
+  return sql`(${sql.join(pages, sql` union all `)})`;
 }
 
 export function toPage<Row extends { cursor: string }, Item>(

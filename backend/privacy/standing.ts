@@ -1,7 +1,7 @@
 import { sql, type Expression, type RawBuilder } from "kysely";
 
 /** A user's id, as a value or as a column. */
-type UserId = string | Expression<unknown>;
+export type UserId = string | Expression<unknown>;
 
 /** Not an EXISTS, which in a list PostgreSQL answers by first reading every carrier. */
 export function isVerifiedCarrier(user: UserId): RawBuilder<boolean> {

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { Refusal } from "@incotro/domain/errors";
 import type { FastifyInstance } from "fastify";
 import pLimit from "p-limit";
@@ -10,6 +12,7 @@ import type { Throttle } from "../throttle";
 import type { SocketServer } from "./hub";
 
 const MOST_WAITING_EVENTS = 500;
+const GATHER_MS = 5;
 
 export function serveSockets(
   io: SocketServer,
@@ -20,6 +23,13 @@ export function serveSockets(
 ): void {
   const handlers = features.flatMap((feature) => Object.entries(feature.socket ?? {}));
 
+  let gathering: Promise<void> | undefined;
+
+  /** Events that come close together start in one tick, and so share their statements. */
+  function gather(): Promise<void> {
+    return (gathering ??= setTimeout(GATHER_MS).then(() => (gathering = undefined)));
+  }
+
   /** The token is checked again for each event, so a revoked one stops at once. */
   async function answer(
     handler: SocketHandler,
@@ -28,6 +38,7 @@ export function serveSockets(
   ): Promise<unknown> {
     try {
       throttle.refuseIfOverloaded();
+      await gather();
       const viewer = await admit(ctx, token, handler.access);
       await throttle.countWrites(viewer.id);
       return await handler.handle(ctx, viewer, payload);

@@ -3,8 +3,10 @@ import { hash, randomBytes } from "node:crypto";
 import type { SignedIn } from "@incotro/domain/accounts";
 import { Refusal } from "@incotro/domain/errors";
 import { hasProfile } from "@incotro/domain/people";
+import { sql } from "kysely";
 
 import type { Context, Scope, Viewer } from "../../context";
+import { batched } from "../../db/batching";
 import type { UserRow } from "../../db/tables/accounts";
 import { readAccount } from "../accounts/profile";
 
@@ -26,25 +28,32 @@ export async function startSession(
   return { token, user: await readAccount(scope, user.id) };
 }
 
-/** The holder of a bearer token, if they have that access. */
-export async function admit(
-  { db }: Scope,
-  token: unknown,
-  access: "signedIn" | "member",
-): Promise<Viewer> {
-  if (typeof token !== "string") throw new Refusal("unauthorized");
-  const holder = await db
+const findHolder = batched(async ({ db }: Scope, hashes: readonly string[]) => {
+  const holders = await db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.user_id")
     .select([
+      "token_hash",
       "users.id",
       "sessions.id as sessionId",
       "display_name as displayName",
       "phone",
       "suspended_at",
     ])
-    .where("token_hash", "=", hashOf(token))
-    .executeTakeFirst();
+    // The sub-select hides how many they are, or PostgreSQL would plan each call anew.
+    .where(sql<boolean>`token_hash = any((select ${hashes}::text[])::text[])`)
+    .execute();
+  return hashes.map((wanted) => holders.find((holder) => holder.token_hash === wanted));
+});
+
+/** The holder of a bearer token, if they have that access. */
+export async function admit(
+  scope: Scope,
+  token: unknown,
+  access: "signedIn" | "member",
+): Promise<Viewer> {
+  if (typeof token !== "string") throw new Refusal("unauthorized");
+  const holder = await findHolder(scope, hashOf(token));
   if (!holder) throw new Refusal("unauthorized");
   if (holder.suspended_at) throw new Refusal("account_suspended");
   if (access === "member" && !hasProfile(holder)) throw new Refusal("profile_incomplete");

@@ -2,23 +2,31 @@ import { threadIdOf } from "@incotro/domain/chat";
 import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely";
 
 import type { Transaction } from "../../context";
+import { asRows } from "../../db/batching";
 import type { ThreadRow } from "../../db/tables/chat";
 import type { OfferRow, RequestRow } from "../../db/tables/deals";
 import { notFound } from "../../refusals";
 
 type Members = Pick<ThreadRow, "id" | "customer_id" | "carrier_id">;
 
-/** Brings a thread to the top of both lists, creating it if need be, and numbers its new messages. */
-export function touchThread(
-  thread: Members & Partial<ThreadRow>,
+const THREAD_COLUMNS = `id text, request_id uuid, empty_vehicle_id uuid, vehicle_route jsonb,
+  customer_id uuid, carrier_id uuid`;
+
+/**
+ * Brings threads to the top of both lists, creating them if need be. Each mention of one numbers
+ * `newMessages` more of its messages. They are locked in one order, against deadlocks.
+ */
+export function touchThreads(
+  threads: (Members & Partial<ThreadRow>)[],
   at: Date,
   newMessages: number,
 ): RawBuilder<Pick<ThreadRow, "id" | "last_seq" | "updated_at">> {
-  const { request_id = null, empty_vehicle_id = null, vehicle_route = null } = thread;
+  const identity = sql`id, request_id, empty_vehicle_id, vehicle_route, customer_id, carrier_id`;
   return sql`
-    insert into threads (id, request_id, empty_vehicle_id, vehicle_route, customer_id, carrier_id, last_seq, updated_at)
-    values (${thread.id}, ${request_id}, ${empty_vehicle_id}, ${vehicle_route},
-            ${thread.customer_id}, ${thread.carrier_id}, ${newMessages}, ${at})
+    insert into threads (${identity}, last_seq, updated_at)
+    select ${identity}, count(*) * ${newMessages}, ${at}
+    from ${asRows(threads, THREAD_COLUMNS)} thread
+    group by ${identity} order by id
     on conflict (id) do update
       set last_seq = threads.last_seq + excluded.last_seq,
           activity = excluded.activity,
@@ -42,7 +50,7 @@ export async function noteOffer(
     customer_id: request.customer_id,
     carrier_id: offer.carrier_id,
   };
-  await touchThread(thread, tx.now(), 0).execute(tx.db);
+  await touchThreads([thread], tx.now(), 0).execute(tx.db);
   tellMembers(tx, thread);
 }
 

@@ -74,6 +74,27 @@ test("racing and repeated sends are stored once each, numbered without a gap", a
   expect(stored.map(({ seq }) => seq)).toEqual(ids.map((_, index) => ids.length - index));
 });
 
+test("of messages that arrive together, a refused one costs the others nothing", async () => {
+  const talks = await Promise.all(Array.from({ length: 5 }, conversation));
+  const id = randomUUID();
+  const oddities = [{ id }, { id }, { photoUrl: `${server.url}/media/${id}.jpg` }];
+  const sayAll = (more) =>
+    Promise.all(talks.map(({ seller, threadId }, n) => say(seller, threadId, `Nr. ${n}`, more[n])));
+
+  const outcomes = (await sayAll(oddities)).map(({ error, seq }) => error?.code ?? seq);
+  expect(outcomes.slice(0, 2).sort()).toEqual([1, "id_taken"]);
+  expect(outcomes.slice(2)).toEqual(["invalid", 1, 1]);
+
+  const answers = await sayAll([]);
+  for (const [n, { customer, buyer, threadId }] of talks.entries()) {
+    const seq = outcomes[n] === 1 ? 2 : 1;
+    expect(answers[n]).toMatchObject({ threadId, seq, text: `Nr. ${n}` });
+    await expect.poll(() => buyer.heard("message:new").slice(seq - 1)).toEqual([answers[n]]);
+    const [notice] = await customer.list("GET /notifications");
+    expect(notice).toMatchObject({ threadId, body: `Nr. ${n}` });
+  }
+});
+
 test("another's message id gives nothing away", async () => {
   const { buyer, seller, threadId } = await conversation();
   const { id } = await say(seller, threadId, "0722 123 456");

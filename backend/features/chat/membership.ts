@@ -3,11 +3,12 @@ import { Refusal, type ErrorCode } from "@incotro/domain/errors";
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 
 import type { Scope } from "../../context";
+import { asRows, batched } from "../../db/batching";
 import type { Tables } from "../../db/database";
 import type { ThreadRow } from "../../db/tables/chat";
 import type { RequestRow } from "../../db/tables/deals";
 import { Disclosure, isBookedPair } from "../../privacy/disclosure";
-import { blockedBetween, isVerifiedCarrier } from "../../privacy/standing";
+import { blockedBetween, isVerifiedCarrier, type UserId } from "../../privacy/standing";
 import { notFound, refuseWith } from "../../refusals";
 import { isOpen } from "../requests/lifecycle";
 
@@ -24,14 +25,19 @@ export interface Membership extends ThreadRow {
 
 export type MembershipQuery<Row = Membership> = SelectQueryBuilder<Tables, "threads", Row>;
 
-export function otherMember(viewerId: string): RawBuilder<string> {
+export function otherMember(viewerId: UserId): RawBuilder<string> {
   return sql`case when threads.customer_id = ${viewerId} then threads.carrier_id else threads.customer_id end`;
+}
+
+/** A thread that may not be stored yet, in the shape of its table. */
+export function asSource(thread: Partial<ThreadRow>): RawBuilder<unknown> {
+  return sql`json_populate_record(null::threads, ${JSON.stringify(thread)})`;
 }
 
 /** `source` is the table, or some rows of its shape. */
 export function selectMemberships(
   { db }: Scope,
-  viewerId: string,
+  viewerId: UserId,
   source: RawBuilder<unknown> = sql`threads`,
 ): MembershipQuery {
   return db
@@ -110,28 +116,43 @@ async function unstartedThread(scope: Scope, threadId: string): Promise<Partial<
   };
 }
 
-/**
- * The only way into a thread: it is the viewer's, or one that they may start. To anyone else
- * there is no such thread. `extend` selects more in the same query.
- */
-export async function enterThread<Row extends Membership = Membership>(
+/** To anyone but who may start it, there is no such thread. */
+async function startableThread(
   scope: Scope,
   viewerId: string,
   threadId: string,
-  extend: (query: MembershipQuery) => MembershipQuery<Row> = (query) => query.$castTo(),
-): Promise<Row> {
-  const [started] = await extend(selectMemberships(scope, viewerId))
-    .where("threads.id", "=", threadId)
-    .execute();
-  if (started) return started as Row;
+): Promise<Membership> {
   if (readThreadId(threadId).enquirerId !== viewerId) throw notFound();
-
   const columns = await unstartedThread(scope, threadId);
   if (columns.customer_id === columns.carrier_id) throw new Refusal("own_request");
-  const row = sql`json_populate_record(null::threads, ${JSON.stringify(columns)})`;
-  const thread = (await extend(
-    selectMemberships(scope, viewerId, row),
-  ).executeTakeFirstOrThrow()) as Row;
+  const thread = await selectMemberships(
+    scope,
+    viewerId,
+    asSource(columns),
+  ).executeTakeFirstOrThrow();
   refuseWith(writingRefusal(scope, thread));
   return thread;
+}
+
+const findStarted = batched(
+  async (scope: Scope, visits: readonly { viewer_id: string; thread_id: string }[]) => {
+    const membership = selectMemberships(scope, sql.ref("visit.viewer_id")).where(
+      sql<boolean>`threads.id = visit.thread_id`,
+    );
+    const { rows } = await sql<Membership & { ordinality: number }>`
+      select ordinality, membership.*
+      from ${asRows(visits, "viewer_id uuid, thread_id text")} visit, lateral ${membership} membership
+    `.execute(scope.db);
+    return visits.map((_, index) => rows.find((row) => row.ordinality === index + 1));
+  },
+);
+
+/** The only way into a thread: it is the viewer's, or one that they may start. */
+export async function enterThread(
+  scope: Scope,
+  viewerId: string,
+  threadId: string,
+): Promise<Membership> {
+  const started = await findStarted(scope, { viewer_id: viewerId, thread_id: threadId });
+  return started ?? startableThread(scope, viewerId, threadId);
 }

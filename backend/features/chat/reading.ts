@@ -1,12 +1,14 @@
 import type { Message, Thread } from "@incotro/domain/chat";
 import type { Page } from "@incotro/domain/fields";
+import { sideSchema } from "@incotro/domain/people";
 import type { ReadReceipt } from "@incotro/domain/socket-events";
 import { sql } from "kysely";
 
 import type { Context, Scope } from "../../context";
-import { seek, toPage, type Order } from "../../db/paging";
+import { seek, seekAmong, toPage, type Order } from "../../db/paging";
 import { knownName } from "../../privacy/known-name";
 import {
+  asSource,
   disclosureIn,
   enterThread,
   isBooked,
@@ -78,9 +80,9 @@ export async function readThread(
   viewerId: string,
   threadId: string,
 ): Promise<Thread> {
-  const row = await enterThread(scope, viewerId, threadId, (query) =>
-    withOverview(query, viewerId),
-  );
+  const thread = asSource(await enterThread(scope, viewerId, threadId));
+  const overview = withOverview(selectMemberships(scope, viewerId, thread), viewerId);
+  const row = await overview.executeTakeFirstOrThrow();
   return threadView(scope, viewerId, row);
 }
 
@@ -91,15 +93,13 @@ export async function listThreads(
   viewerId: string,
   cursor?: string,
 ): Promise<Page<Thread>> {
-  // A page from each side's index, merged: with an OR, all of the viewer's threads would be sorted.
-  const [asCustomer, asCarrier] = (["customer_id", "carrier_id"] as const).map((member) =>
-    seek(
-      scope.db.selectFrom("threads").selectAll().where(member, "=", viewerId),
-      LATEST_FIRST,
-      cursor,
-    ),
+  const threads = scope.db.selectFrom("threads").selectAll();
+  const page = seekAmong(
+    sideSchema.options.map((side) => threads.where(`${side}_id`, "=", viewerId)),
+    LATEST_FIRST,
+    cursor,
   );
-  const mine = selectMemberships(scope, viewerId, sql`(${asCustomer} union all ${asCarrier})`);
+  const mine = selectMemberships(scope, viewerId, page);
   const rows = await seek(withOverview(mine, viewerId), LATEST_FIRST, undefined).execute();
   return toPage(rows, (row) => threadView(scope, viewerId, row));
 }

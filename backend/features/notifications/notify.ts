@@ -5,11 +5,12 @@ import type { Side } from "@incotro/domain/people";
 import { sql } from "kysely";
 
 import type { Transaction } from "../../context";
-import type { NoticeFacts, NoticeKind } from "../../db/tables/notices";
+import { asRows } from "../../db/batching";
+import type { MailLane, NoticeFacts, NoticeKind } from "../../db/tables/notices";
 import { knownName } from "../../privacy/known-name";
 import { TOGGLE_OF } from "./kinds";
 import { queueMail } from "./mail";
-import { noticeView } from "./notice-view";
+import { noticeView, type ViewedNoticeRow } from "./notice-view";
 import { queuePushes } from "./push";
 
 export interface NoticeDraft {
@@ -25,8 +26,9 @@ export interface NoticeDraft {
   threadId?: string;
 }
 
-/** The receivers who share a language. */
+/** Those of a notice's receivers who share a language. */
 interface Audience {
+  notice_id: string;
   locale: Language;
   user_ids: string[];
   push_sessions: string[];
@@ -39,16 +41,21 @@ const REPLACE_THREAD_NOTICE = sql`
   on conflict (thread_id, user_id) where thread_id is not null do update
   set (id, seq, facts, created_at, read_at) = (excluded.id, excluded.seq, excluded.facts, excluded.created_at, null)`;
 
-/**
- * Stores a notice for each receiver who wants it, in one statement however many they are, then
- * sends it by socket, push and mail. A thread has one notice, which its next message replaces.
- */
-export async function notify(tx: Transaction, draft: NoticeDraft): Promise<void> {
-  const { kind, to, mailTo = [], facts, actor } = draft;
-  if (to.length === 0) return;
-  const toggle = TOGGLE_OF[kind];
-  const lane = kind === "emergency" || facts.request?.type === "assistance" ? "urgent" : "ordinary";
-  const shared = {
+const STORED_COLUMNS = sql`id, kind, facts, actor_id, actor_side, request_id, offer_id, trip_id, thread_id, created_at`;
+const DRAFT_COLUMNS = `id uuid, kind text, facts jsonb, actor_id uuid, actor_side text, request_id uuid,
+  offer_id uuid, trip_id uuid, thread_id text, created_at timestamptz,
+  to_ids uuid[], mail_ids uuid[], lane text, toggle text`;
+
+interface DraftRow extends Omit<ViewedNoticeRow, "actor_name"> {
+  to_ids: string[];
+  mail_ids: string[];
+  lane: MailLane;
+  toggle: (typeof TOGGLE_OF)[NoticeKind];
+}
+
+function rowOf(tx: Transaction, draft: NoticeDraft): DraftRow {
+  const { kind, facts, actor } = draft;
+  return {
     id: randomUUID(),
     kind,
     facts,
@@ -60,35 +67,55 @@ export async function notify(tx: Transaction, draft: NoticeDraft): Promise<void>
     thread_id: draft.threadId ?? null,
     created_at: tx.now(),
     read_at: null,
+    to_ids: draft.to,
+    mail_ids: draft.mailTo ?? [],
+    lane: kind === "emergency" || facts.request?.type === "assistance" ? "urgent" : "ordinary",
+    toggle: TOGGLE_OF[kind],
   };
+}
 
-  // The sub-select hides how many the ids are, or PostgreSQL would plan each call anew.
-  const { rows: audiences } = await sql<Audience>`
-    with receivers as (
-      select id, locale, case when id = any(${mailTo}) then ${lane} end as mail_lane
-      from users
-      where id = any((select ${to}::uuid[])::uuid[]) and deleted_at is null and suspended_at is null
-        and ${toggle ? sql.ref(`notify_${toggle}`) : sql.lit(true)}
-    ), turn as (
-      select nextval('notice_order')
+async function store({ db }: Transaction, drafts: DraftRow[]): Promise<Audience[]> {
+  const { rows } = await sql<Audience>`
+    with drafts as (
+      select *, nextval('notice_order') as seq from ${asRows(drafts, DRAFT_COLUMNS)} draft
+    ), audiences as (
+      select drafts.*, audience.* from drafts, lateral (
+        select locale, array_agg(id) as user_ids, array_agg(id) filter (where id = any(mail_ids)) as mailed_ids
+        from users
+        where id = any(to_ids) and deleted_at is null and suspended_at is null
+          and case toggle when 'offers' then notify_offers when 'messages' then notify_messages
+                          when 'loads' then notify_loads else true end
+        group by locale
+      ) audience
     ), stored as (
-      insert into notices (user_id, seq, mail_lane, ${sql.raw(Object.keys(shared).join())})
-      select id, (table turn), mail_lane, ${sql.join(Object.values(shared))} from receivers
-      ${draft.threadId ? REPLACE_THREAD_NOTICE : sql``}
+      insert into notices (user_id, seq, mail_lane, ${STORED_COLUMNS})
+      select user_id, seq, case when user_id = any(mailed_ids) then lane end, ${STORED_COLUMNS}
+      from audiences, unnest(user_ids) user_id
+      ${drafts.some((draft) => draft.thread_id) ? REPLACE_THREAD_NOTICE : sql``}
     )
-    select locale, to_json(user_ids) as user_ids, mailed_ids, (table turn) as seq,
+    select id as notice_id, locale, to_json(user_ids) as user_ids, mailed_ids, seq,
            array(select id from sessions where user_id = any(user_ids) and push_token is not null) as push_sessions,
-           ${knownName(sql.val(shared.actor_id), sql.val(actor?.side === "carrier"))} as actor_name
-    from (
-      select locale, array_agg(id) as user_ids, array_agg(id) filter (where mail_lane is not null) as mailed_ids
-      from receivers group by locale
-    ) audience
-  `.execute(tx.db);
+           ${knownName(sql.ref("actor_id"), sql`actor_side = 'carrier'`)} as actor_name
+    from audiences
+  `.execute(db);
+  return rows;
+}
 
-  for (const { locale, user_ids, push_sessions, mailed_ids, seq, actor_name } of audiences) {
-    const notice = noticeView({ ...shared, actor_name }, locale);
-    tx.afterCommit((live) => live.emit(user_ids, "notification:new", notice));
-    await queuePushes(tx, seq, push_sessions);
-    for (const userId of mailed_ids ?? []) await queueMail(tx, { userId, lane });
+/**
+ * Stores each notice for each receiver who wants it, in one statement however many they are, then
+ * sends it by socket, push and mail. A thread has one notice, which its next message replaces.
+ */
+export async function notify(tx: Transaction, ...notices: NoticeDraft[]): Promise<void> {
+  const drafts = notices.filter(({ to }) => to.length > 0).map((draft) => rowOf(tx, draft));
+  if (drafts.length === 0) return;
+  const audiences = await store(tx, drafts);
+  for (const draft of drafts) {
+    for (const audience of audiences.filter(({ notice_id }) => notice_id === draft.id)) {
+      const { locale, user_ids, push_sessions, mailed_ids, seq, actor_name } = audience;
+      const notice = noticeView({ ...draft, actor_name }, locale);
+      tx.afterCommit((live) => live.emit(user_ids, "notification:new", notice));
+      await queuePushes(tx, seq, push_sessions);
+      for (const userId of mailed_ids ?? []) await queueMail(tx, { userId, lane: draft.lane });
+    }
   }
 }

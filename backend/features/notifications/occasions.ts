@@ -12,6 +12,7 @@ import type { OfferRow, RequestRow, TripRow } from "../../db/tables/deals";
 import type { NoticeFacts, NoticeKind } from "../../db/tables/notices";
 import type { Events } from "../../events";
 import type { Listeners } from "../../feature";
+import { sideIn } from "../../privacy/sides";
 import { blockedBetween } from "../../privacy/standing";
 import { markAnswered } from "./inbox";
 import { notify, type NoticeDraft } from "./notify";
@@ -120,6 +121,17 @@ function previewOf(text: string): string {
   return characters.slice(0, PREVIEW_LENGTH).join("") + cut;
 }
 
+function messageNotice({ message, thread }: Events["messages.sent"]["sent"][number]): NoticeDraft {
+  const pair = { customer: thread.customer_id, carrier: thread.carrier_id };
+  return {
+    kind: "message",
+    ...doneBy(sideIn(thread, message.sender_id), pair),
+    requestId: thread.request_id,
+    threadId: thread.id,
+    facts: { preview: previewOf(message.text) },
+  };
+}
+
 /** Who is told of what. */
 export const occasions: Listeners = {
   "offer.made": (tx, { offer, request }) =>
@@ -133,11 +145,8 @@ export const occasions: Listeners = {
     await markAnswered(tx, moverId, request.id, offer.id);
     await notify(tx, offerNotice(MOVE_KINDS[action], offer, request, by));
   },
-  async "offers.unsettled"(tx, { offers, request }) {
-    for (const offer of offers) {
-      await notify(tx, offerNotice("offerUnsettled", offer, request, "customer"));
-    }
-  },
+  "offers.unsettled": (tx, { offers, request }) =>
+    notify(tx, ...offers.map((offer) => offerNotice("offerUnsettled", offer, request, "customer"))),
   "offers.lapsed": (tx, { offers, request }) =>
     notify(tx, {
       ...aboutRequest(request),
@@ -172,17 +181,10 @@ export const occasions: Listeners = {
     });
   },
 
-  "message.sent": (tx, { message, thread }) =>
-    notify(tx, {
-      kind: "message",
-      ...doneBy(message.sender_id === thread.carrier_id ? "carrier" : "customer", {
-        customer: thread.customer_id,
-        carrier: thread.carrier_id,
-      }),
-      requestId: thread.request_id,
-      threadId: thread.id,
-      facts: { preview: previewOf(message.text) },
-    }),
+  "messages.sent"(tx, { sent }) {
+    const latest = new Map(sent.map((each) => [each.thread.id + each.message.receiver_id, each]));
+    return notify(tx, ...[...latest.values()].map(messageNotice));
+  },
 
   "carriers.alerted": (tx, event) =>
     notify(tx, {

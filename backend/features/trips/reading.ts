@@ -1,10 +1,10 @@
 import type { Page } from "@incotro/domain/fields";
-import type { Side } from "@incotro/domain/people";
+import { sideSchema, type Side } from "@incotro/domain/people";
 import type { Trip } from "@incotro/domain/trips";
 import { sql } from "kysely";
 
 import type { Scope } from "../../context";
-import { seek, toPage, type Order } from "../../db/paging";
+import { seek, seekAmong, toPage, type Order } from "../../db/paging";
 import { notFound } from "../../refusals";
 import { selectTrips, tripView } from "./trip-view";
 
@@ -23,17 +23,14 @@ export async function listTrips(
   viewerId: string,
   { side, cursor }: { side?: Side; cursor?: string },
 ): Promise<Page<Trip>> {
-  // A page from each side's own index: an OR would sort a busy carrier's whole history.
-  const sides: Side[] = side ? [side] : ["customer", "carrier"];
-  const pages = sides.map((each) =>
-    seek(
-      scope.db.selectFrom("trips").select("id").where(`${each}_id`, "=", viewerId),
-      ACTIVE_FIRST,
-      cursor,
-    ),
+  const ids = scope.db.selectFrom("trips").select("id");
+  const page = seekAmong(
+    (side ? [side] : sideSchema.options).map((each) => ids.where(`${each}_id`, "=", viewerId)),
+    ACTIVE_FIRST,
+    cursor,
   );
   const merged = selectTrips(scope.db, viewerId).where(
-    sql<boolean>`trips.id = any(array(select id from (${sql.join(pages, sql` union all `)}) as pages))`,
+    sql<boolean>`trips.id = any(array(select id from ${page} as page))`,
   );
   const rows = await seek(merged, ACTIVE_FIRST, undefined).execute();
   return toPage(rows, (row) => tripView(scope, viewerId, row));
