@@ -11,7 +11,7 @@ import type { OfferRow, RequestRow, ReviewRow, TripRow } from "./db/tables/deals
 export interface Events {
   "request.published": { request: RequestRow; emptyVehicleId?: string };
   /** `termsChanged` when its places, dates or cargo did. */
-  "request.edited": { request: RequestRow; termsChanged: boolean };
+  "request.edited": { request: RequestRow; before: RequestRow; termsChanged: boolean };
   /** It was open, and is now accepted, cancelled or expired. */
   "request.closed": { request: RequestRow };
   /** Its customer cancelled it after booking. */

@@ -22,7 +22,6 @@ export interface Formats {
   region: (code: string) => string;
   /** "Florești, Cluj" or "Verona, Italy". */
   place: (place: NamedPlace) => string;
-  /** "Verona → Cluj-Napoca", or the first place alone when there is no second. */
   route: (from: NamedPlace, to?: NamedPlace | null) => string;
 }
 
@@ -63,7 +62,7 @@ function createFormats(language: Language): Formats {
       const area = region(county ?? country);
       return area === label ? label : `${label}, ${area}`;
     },
-    route: (from, to) => (to ? `${from.label} → ${to.label}` : from.label),
+    route: (from, to) => routeText(from.label, to?.label),
   };
 }
 
@@ -71,4 +70,9 @@ const created: Partial<Record<Language, Formats>> = {};
 
 export function formatsFor(language: Language): Formats {
   return (created[language] ??= createFormats(language));
+}
+
+/** "Verona → Cluj-Napoca", or one name alone when there is no other. */
+export function routeText(from?: string | null, to?: string | null): string {
+  return [from, to].filter(Boolean).join(" → ");
 }

@@ -8,6 +8,8 @@ const TIMEOUT_MS = 10_000;
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
+    // Greeting, TLS and login cost far more than a mail, and an emergency sends hundreds.
+    pool: true,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,

@@ -10,6 +10,7 @@ import { notices } from "./migrations/006-notices";
 import { passkeysAndSafety } from "./migrations/007-passkeys-and-safety";
 import { feeds } from "./migrations/008-feeds";
 import { jobHeartbeats } from "./migrations/009-job-heartbeats";
+import { noticeIndexes } from "./migrations/010-notice-indexes";
 
 /** Once released, a migration is never edited: add the next one. */
 const MIGRATIONS = {
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   "007-passkeys-and-safety": passkeysAndSafety,
   "008-feeds": feeds,
   "009-job-heartbeats": jobHeartbeats,
+  "010-notice-indexes": noticeIndexes,
 };
 
 function migrationOf(statements: string): Migration {

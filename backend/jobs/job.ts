@@ -7,6 +7,8 @@ export interface Job<Payload = void> {
   name: string;
   /** A cron pattern, for a job that also runs by the clock. */
   schedule?: string;
+  /** Heavy work that can wait: other jobs go first, and a process runs one such at a time. */
+  isBulk?: boolean;
   run: (ctx: Context, payload: Payload) => Promise<void>;
 }
 
@@ -28,6 +30,7 @@ export async function enqueue<Payload>(
     ${job.name}::text,
     ${JSON.stringify(payload ?? {})}::json,
     run_at => now() + ${delayMinutes}::float * interval '1 minute',
+    priority => ${job.isBulk ? 1 : 0}::integer,
     max_attempts => ${maxAttempts ?? null}::integer,
     job_key => ${key ?? null}::text,
     job_key_mode => 'preserve_run_at'

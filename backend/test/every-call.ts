@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { enrolPasskey, softwarePasskey } from "./authenticator";
+import { enrolPasskey, softwarePasskey } from "./enrol-passkey";
 import { DETAILS, PINS, photoForm, plainJpeg } from "./samples";
 import { say } from "./talk";
 

@@ -3,7 +3,7 @@ import { readdir } from "node:fs/promises";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 
-import { enrolPasskey } from "../../test/authenticator";
+import { enrolPasskey } from "../../test/enrol-passkey";
 import { PINS } from "../../test/samples";
 import { serverForFile } from "../../test/server-for-file";
 import { say } from "../../test/talk";

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 
 import { PINS } from "../../test/samples";
@@ -32,6 +33,35 @@ test("a carrier is told of a request once, also after edits and a reopening", as
   const newcomer = await server.carrier({ regions: ["IT"] });
   await booked.call("POST /trips/:id/cancel", { params: trip, body: { reason: "Pană" } });
   expect(await timesTold(request, inItaly, newcomer)).toEqual([1, 1]);
+});
+
+test("a corrected county tells its carriers, and new text tells nobody", async () => {
+  const customer = await server.customer();
+  const request = await customer.post({ pickup: PINS.bucharest });
+  await server.settle();
+  const [inBucharest, inIlfov] = await Promise.all(
+    ["RO-B", "RO-IF"].map((county) => server.carrier({ regions: [county] })),
+  );
+  const edit = (body) => customer.call("PATCH /requests/:id", { params: request, body });
+  await edit({ description: "Fragil" });
+  expect(await timesTold(request, inBucharest, inIlfov)).toEqual([0, 0]);
+  await edit({ pickup: { ...PINS.bucharest, county: "RO-IF" } });
+  expect(await timesTold(request, inBucharest, inIlfov)).toEqual([0, 1]);
+});
+
+test("a breakdown is told of ahead of the ordinary loads that are waiting", async () => {
+  const [carrier, customer] = [await server.carrier({ regions: ["DE"] }), await server.customer()];
+  const loads = 8;
+  // The lock holds every alert until all are queued.
+  await server.ctx.transaction(async ({ db }) => {
+    await sql`lock notices`.execute(db);
+    for (let n = 0; n < loads; n++) await customer.post({ pickup: PINS.stuttgart });
+    await customer.post({ type: "assistance", pickup: PINS.stuttgart });
+  });
+  await server.settle();
+  const newestFirst = (await carrier.list("GET /notifications")).map(({ body }) => body);
+  expect(newestFirst).toHaveLength(loads + 1);
+  expect(newestFirst.findIndex((body) => !body.includes("→"))).toBeGreaterThan(0);
 });
 
 test("a breakdown alerts its county's tow trucks, and after five minutes those within 120 km", async () => {

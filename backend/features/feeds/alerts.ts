@@ -78,6 +78,7 @@ function whileOpen(
 
 export const alertCarriers: Job<{ requestId: string }> = {
   name: "alert-carriers",
+  isBulk: true,
   run: (ctx, { requestId }) =>
     whileOpen(ctx, requestId, async (tx, request) => {
       const county = isEmergency(request as Cargo) && request.pickup.county;
@@ -87,6 +88,13 @@ export const alertCarriers: Job<{ requestId: string }> = {
         ["match", await matchingCarriers(tx, request)],
       ]);
     }),
+};
+
+/** The same work, which a stranded driver must not wait for behind a run of ordinary loads. */
+export const alertAtOnce: Job<{ requestId: string }> = {
+  ...alertCarriers,
+  name: "alert-at-once",
+  isBulk: false,
 };
 
 export const widenAlert: Job<{ requestId: string }> = {
@@ -107,9 +115,10 @@ export const widenAlert: Job<{ requestId: string }> = {
 
 export async function queueAlerts(tx: Transaction, request: RequestRow): Promise<void> {
   const payload = { requestId: request.id };
-  await enqueue(tx, alertCarriers, payload);
+  if (!isEmergency(request as Cargo)) return enqueue(tx, alertCarriers, payload);
+  await enqueue(tx, alertAtOnce, payload);
   // A tow planned for another day is no reason to call on the counties around.
-  if (isEmergency(request as Cargo) && request.date_from <= dayAt(tx.now(), request.time_zone)) {
+  if (request.date_from <= dayAt(tx.now(), request.time_zone)) {
     await enqueue(tx, widenAlert, payload, {
       delayMinutes: LIMITS.widerAlertMinutes,
       key: `${widenAlert.name}:${request.id}`,

@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { Transaction } from "../../context";
 import type { RequestRow } from "../../db/tables/deals";
 import type { Feature } from "../../feature";
-import { alertCarriers, queueAlerts, recordAlert, widenAlert } from "./alerts";
-import { addToFeeds, removeFromFeeds } from "./entries";
+import { alertAtOnce, alertCarriers, queueAlerts, recordAlert, widenAlert } from "./alerts";
+import { addToFeeds, entriesOf, removeFromFeeds } from "./entries";
 import { listEmergencies, listForYou } from "./reading";
 
 async function putOnMarket(tx: Transaction, { request }: { request: RequestRow }): Promise<void> {
@@ -16,13 +18,15 @@ export const feeds: Feature = {
     "GET /requests/emergencies": (ctx, { viewer, query }) =>
       listEmergencies(ctx, viewer.id, query.cursor),
   },
-  jobs: [alertCarriers, widenAlert],
+  jobs: [alertCarriers, alertAtOnce, widenAlert],
   listeners: {
     "request.published": putOnMarket,
     "request.reopened": putOnMarket,
-    async "request.edited"(tx, event) {
-      await removeFromFeeds(tx, event.request);
-      await putOnMarket(tx, event);
+    async "request.edited"(tx, { request, before, termsChanged }) {
+      // New text or photos reach no new carrier; a corrected county does.
+      if (!termsChanged && isDeepStrictEqual(entriesOf(before), entriesOf(request))) return;
+      await removeFromFeeds(tx, request);
+      await putOnMarket(tx, { request });
     },
     "request.closed": (tx, { request }) => removeFromFeeds(tx, request),
     "carriers.alerted": (tx, { request, carrierIds }) => recordAlert(tx, request, carrierIds),

@@ -51,6 +51,7 @@ export async function markAnswered(
     .updateTable("notices")
     .set({ read_at: now() })
     .where((eb) => eb.and({ user_id: userId, request_id: requestId }))
+    .where("actor_id", "is not", null)
     .where("thread_id", "is", null)
     .where("read_at", "is", null);
   await (offerId ? news.where("offer_id", "=", offerId) : news).execute();

@@ -1,7 +1,7 @@
 import type { Language } from "@incotro/domain/languages";
 import type { Notice } from "@incotro/domain/notifications";
 import { hidePhoneNumbers } from "@incotro/domain/phone-masking";
-import { formatsFor } from "@incotro/locales/formats";
+import { formatsFor, routeText } from "@incotro/locales/formats";
 import { translatorFor } from "@incotro/locales/translator";
 import { sql } from "kysely";
 
@@ -21,8 +21,7 @@ function bodyOf({ preview, request }: NoticeFacts, language: Language): string {
   const t = translatorFor(language);
   if (preview !== undefined) return preview || t("notices.photo");
   if (!request) return t("notices.openCarrierProfile");
-  const route = request.to ? `${request.from} → ${request.to}` : request.from;
-  return `${t(`terms.requestType.${request.type}`)} · ${route}`;
+  return `${t(`terms.requestType.${request.type}`)} · ${routeText(request.from, request.to)}`;
 }
 
 /** Notices reach lock screens and mailboxes and outlive bookings, so they never hold a phone number. */

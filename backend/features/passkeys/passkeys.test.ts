@@ -1,8 +1,9 @@
 import { LIMITS } from "@incotro/domain/limits";
 import { expect, test } from "vitest";
 
-import { enrolPasskey, softwarePasskey } from "../../test/authenticator";
+import { softwarePasskey } from "../../test/authenticator";
 import { clientFor } from "../../test/client";
+import { enrolPasskey } from "../../test/enrol-passkey";
 import { serverForFile } from "../../test/server-for-file";
 
 const server = await serverForFile({

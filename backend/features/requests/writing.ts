@@ -136,7 +136,7 @@ export function editRequest(
     await releasePhotos(tx, requestId);
     const request = await updateRequest(tx, before, await settleContent(tx, content, before));
     const termsChanged = !isDeepStrictEqual(termsOf(before), termsOf(request));
-    await tx.announce("request.edited", { request, termsChanged });
+    await tx.announce("request.edited", { request, before, termsChanged });
     return readRequest(tx, customerId, requestId);
   });
 }

@@ -1,4 +1,5 @@
 import type { CarrierProfile, CarrierRoute } from "@incotro/domain/carriers";
+import { routeText } from "@incotro/locales/formats";
 import type { ScreenFormats } from "@/hooks/use-format";
 
 export function hasCoverage({ regions, routes }: CarrierProfile): boolean {
@@ -35,5 +36,5 @@ export function withLane(routes: CarrierRoute[], { andBack, ...route }: Lane): C
 }
 
 export function laneName({ from, to }: CarrierRoute, format: ScreenFormats): string {
-  return `${format.region(from)} → ${format.region(to)}`;
+  return routeText(format.region(from), format.region(to));
 }

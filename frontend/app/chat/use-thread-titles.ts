@@ -2,6 +2,7 @@ import type { Thread } from "@incotro/domain/chat";
 import type { LucideIcon } from "lucide-react-native";
 import Truck from "lucide-react-native/icons/truck";
 import { useTranslation } from "react-i18next";
+import { routeText } from "@incotro/locales/formats";
 import { requestTypeIcons } from "@/constants/icons";
 
 interface ThreadTitles {
@@ -18,6 +19,6 @@ export function useThreadTitles({ other, subject }: Thread): ThreadTitles {
     name: other.name ?? t("common.formerUser"),
     topic: subject.type ? t(`terms.requestType.${subject.type}`) : t("chat.emptyVehicle"),
     icon: subject.type ? requestTypeIcons[subject.type] : Truck,
-    route: subject.to ? `${subject.from} → ${subject.to}` : subject.from,
+    route: routeText(subject.from, subject.to),
   };
 }

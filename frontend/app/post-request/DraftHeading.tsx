@@ -1,6 +1,7 @@
 import FilePen from "lucide-react-native/icons/file-pen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { routeText } from "@incotro/locales/formats";
 import { Column } from "@/components/ui/Column";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
@@ -20,7 +21,7 @@ export function DraftHeading({
   const { t } = useTranslation();
   const from = usePlaceName(pickup);
   const to = usePlaceName(type === "assistance" ? null : dropoff);
-  const route = [from.name, to.name].filter(Boolean).join(" → ");
+  const route = routeText(from.name, to.name);
 
   return (
     <Row>
