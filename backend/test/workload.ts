@@ -32,6 +32,8 @@ async function playRound({ customer, carrier, socket }, signal) {
   for (const text of LINES) {
     const message = { id: randomUUID() };
     await persistently(async () => {
+      // As in the app: a socket turned away during an outage doesn't try again by itself.
+      if (!socket.active) socket.connect();
       const answer = await say(socket, offer.threadId, text, message);
       assert(!answer.error, JSON.stringify(answer));
     }, signal);
