@@ -5,8 +5,10 @@ import { parseOrRefuse } from "@incotro/domain/validation";
 import { z } from "zod";
 
 import type { Transaction } from "../context";
-import { setSuspended } from "../features/accounts/moderation";
+import { deleteAccount } from "../features/accounts/deletion";
+import { findUserId, setSuspended } from "../features/accounts/moderation";
 import { releaseTaxId } from "../features/carriers/verification";
+import { deletePhotoAt } from "../features/media/photo-files";
 import { closeStuckTrip } from "../features/trips/cancelling";
 import { notFound } from "../refusals";
 
@@ -33,7 +35,17 @@ function action<Shape extends Action["parameters"]>(
   };
 }
 
-const idOrEmail = line(LIMITS.emailLength).toLowerCase();
+function actionOnUser(
+  summary: string,
+  run: (tx: Transaction, userId: string) => Promise<void>,
+): Action {
+  const idOrEmail = line(LIMITS.emailLength).toLowerCase();
+  return action(summary, { idOrEmail }, async (tx, input) => {
+    const userId = await findUserId(tx, input.idOrEmail);
+    await run(tx, userId);
+    return `user ${userId}`;
+  });
+}
 
 export const ACTIONS: Record<string, Action> = {
   settle: action(
@@ -63,15 +75,21 @@ export const ACTIONS: Record<string, Action> = {
       return `${content.subject} ${content.id}`;
     },
   ),
-  suspend: action(
-    "Sign a user out, keep them out, and close what they have on the market",
-    { idOrEmail },
-    async (tx, input) => `user ${await setSuspended(tx, input.idOrEmail, true)}`,
+  "delete-photo": action(
+    "Delete a photo for good, so that its address stops working",
+    { address: z.string() },
+    async (tx, { address }) => `photo ${await deletePhotoAt(tx, address)}`,
   ),
-  reinstate: action(
-    "Let a suspended user sign in again",
-    { idOrEmail },
-    async (tx, input) => `user ${await setSuspended(tx, input.idOrEmail, false)}`,
+  suspend: actionOnUser(
+    "Sign a user out, keep them out, and close what they have on the market",
+    (tx, userId) => setSuspended(tx, userId, true),
+  ),
+  reinstate: actionOnUser("Let a suspended user sign in again", (tx, userId) =>
+    setSuspended(tx, userId, false),
+  ),
+  "delete-account": actionOnUser(
+    "Delete an account for good, when its owner has asked by e-mail",
+    deleteAccount,
   ),
   "release-tax-id": action(
     "Take a tax ID from the carrier that holds it, so that its company can claim it",

@@ -117,6 +117,57 @@ test("the real command suspends a user on a running server, until they are reins
   expect((await server.signIn(carrier.email)).id).toBe(carrier.id);
 });
 
+test.each([
+  ["hidden", ({ request }) => ["hide", "request", request.id]],
+  ["suspended", ({ customer }) => ["suspend", customer.id]],
+])(
+  "what was %s while booked stays off the market when the carrier backs out",
+  async (_, wordsFor) => {
+    const [deal, rival] = await Promise.all([server.booking(), server.carrier()]);
+    await act(...wordsFor(deal));
+    await deal.carrier.call("POST /trips/:id/cancel", {
+      params: deal.trip,
+      body: { reason: "Marfă ilegală" },
+    });
+
+    expect(await rival.list("GET /requests/for-you")).not.toContainEqual(
+      expect.objectContaining({ id: deal.request.id }),
+    );
+    await expect(rival.offer(deal.request)).rejects.toThrow("request_closed");
+  },
+);
+
+test("a deleted photo's address stops working, and the request's other photo stays", async () => {
+  const customer = await server.customer();
+  const photos = [await customer.upload(), await customer.upload()];
+  await customer.post({ photos });
+
+  await act("delete-photo", photos[0]);
+  await server.settle();
+  const answers = await Promise.all(
+    [...photos, `${photos[0]}?size=thumb`].map((url) => fetch(url)),
+  );
+  expect(answers.map(({ status }) => status)).toEqual([404, 200, 404]);
+  await expect(act("delete-photo", photos[0])).rejects.toThrow("no such thing");
+});
+
+test("an account is deleted for its owner, and the record keeps no address", async () => {
+  const { customer, carrier, trip } = await server.booking("loaded");
+  await expect(act("delete-account", carrier.email)).rejects.toMatchObject({
+    code: "goods_on_board",
+  });
+  await carrier.drive(trip);
+
+  await act("delete-account", carrier.email);
+  await expect(carrier.call("GET /me")).rejects.toThrow("unauthorized");
+  expect(await customer.call("GET /trips/:id", { params: trip })).toMatchObject({
+    carrier: { displayName: null, companyName: null },
+  });
+  const record = await list("record");
+  expect(record).toContain(`user ${carrier.id}`);
+  expect(record).not.toContain(carrier.email);
+});
+
 test("a released tax ID can be claimed by its company", async () => {
   const [impostor, owner] = await Promise.all([server.carrier(), server.customer()]);
   await act("release-tax-id", `RO${impostor.taxId}`);

@@ -1,4 +1,4 @@
-import type { Context, Transaction } from "../../context";
+import type { Transaction } from "../../context";
 import { enqueue, type Job } from "../../jobs/job";
 
 export async function signOutEverywhere(tx: Transaction, userId: string): Promise<void> {
@@ -24,9 +24,7 @@ export const eraseAgain: Job<{ userId: string }> = {
   run: (ctx, { userId }) => ctx.transaction((tx) => erase(tx, userId)),
 };
 
-export function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  return ctx.transaction(async (tx) => {
-    await erase(tx, userId);
-    await enqueue(tx, eraseAgain, { userId }, { delayMinutes: 5 });
-  });
+export async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
+  await erase(tx, userId);
+  await enqueue(tx, eraseAgain, { userId }, { delayMinutes: 5 });
 }

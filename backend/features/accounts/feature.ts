@@ -8,7 +8,7 @@ export const accounts: Feature = {
   routes: {
     "GET /me": (ctx, { viewer }) => readAccount(ctx, viewer.id),
     "PATCH /me": (ctx, { viewer, body }) => changeAccount(ctx, viewer.id, body),
-    "DELETE /me": (ctx, { viewer }) => deleteAccount(ctx, viewer.id),
+    "DELETE /me": (ctx, { viewer }) => ctx.transaction((tx) => deleteAccount(tx, viewer.id)),
     "GET /me/export": (ctx, { viewer }) => exportAccount(ctx, viewer.id),
   },
   jobs: [eraseAgain],

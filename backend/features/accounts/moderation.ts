@@ -4,23 +4,30 @@ import type { Transaction } from "../../context";
 import { notFound } from "../../refusals";
 import { signOutEverywhere } from "./deletion";
 
-/** Gives the user's id. */
+export async function findUserId({ db }: Transaction, idOrEmail: string): Promise<string> {
+  const { id } = await db
+    .selectFrom("users")
+    .select("id")
+    .where(idSchema.safeParse(idOrEmail).success ? "id" : "email", "=", idOrEmail)
+    .where("deleted_at", "is", null)
+    .executeTakeFirstOrThrow(notFound);
+  return id;
+}
+
 export async function setSuspended(
   tx: Transaction,
-  idOrEmail: string,
+  userId: string,
   suspended: boolean,
-): Promise<string> {
-  const { id: userId } = await tx.db
+): Promise<void> {
+  await tx.db
     .updateTable("users")
     .set({ suspended_at: suspended ? tx.now() : null })
-    .where(idSchema.safeParse(idOrEmail).success ? "id" : "email", "=", idOrEmail)
-    .returning("id")
-    .executeTakeFirstOrThrow(notFound);
+    .where("id", "=", userId)
+    .execute();
   if (suspended) {
     await tx.announce("account.suspended", { userId });
     await signOutEverywhere(tx, userId);
   }
-  return userId;
 }
 
 /** Without a name the profile is incomplete, so its owner must choose another before writing anything. */

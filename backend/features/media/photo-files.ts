@@ -1,5 +1,7 @@
 import type { Transaction } from "../../context";
 import { enqueue, type Job } from "../../jobs/job";
+import { notFound } from "../../refusals";
+import { photoIdOf } from "./attachments";
 
 export const PHOTO_SIZES = ["full", "thumb"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -17,12 +19,12 @@ export const removePhotoFiles: Job<{ photoIds: string[] }> = {
   },
 };
 
-/** The rows go now and the files by a job, which outlasts a store that is away. */
+/** The rows go now and the files by a job, which outlasts a store that is away. Gives how many. */
 export async function deletePhotos(
   tx: Transaction,
   by: "id" | "owner_id",
   values: string[],
-): Promise<void> {
+): Promise<number> {
   const deleted = await tx.db
     .deleteFrom("media")
     .where((eb) => eb(by, "=", eb.fn.any(eb.val(values))))
@@ -30,4 +32,12 @@ export async function deletePhotos(
     .execute();
   if (deleted.length > 0)
     await enqueue(tx, removePhotoFiles, { photoIds: deleted.map(({ id }) => id) });
+  return deleted.length;
+}
+
+/** For the operator. Gives the photo's id. */
+export async function deletePhotoAt(tx: Transaction, url: string): Promise<string> {
+  const id = photoIdOf(url);
+  if (!id || (await deletePhotos(tx, "id", [id])) === 0) throw notFound();
+  return id;
 }

@@ -76,12 +76,28 @@ export function cancelBookedRequest(tx: Transaction, booked: RequestRow): Promis
   return updateRequest(tx, booked, { ...UNBOOKED, status: "cancelled" });
 }
 
-/** Puts a request back on the market, with time to choose new dates if its own have passed. */
+async function isBarredByOperator({ db }: Scope, request: RequestRow): Promise<boolean> {
+  const customer = await db
+    .selectFrom("users")
+    .select("suspended_at")
+    .where("id", "=", request.customer_id)
+    .executeTakeFirstOrThrow();
+  return request.hidden_at !== null || customer.suspended_at !== null;
+}
+
+/**
+ * Puts a request back on the market, with time to choose new dates if its own have passed.
+ * One that was hidden while booked, or whose customer is suspended, is cancelled instead.
+ */
 export async function reopenRequest(
   tx: Transaction,
   booked: RequestRow,
   formerCarrierId: string,
 ): Promise<void> {
+  if (await isBarredByOperator(tx, booked)) {
+    await cancelBookedRequest(tx, booked);
+    return;
+  }
   const now = tx.now();
   const expiry = expiryOf(
     { type: booked.type, dateTo: booked.date_to, timeZone: booked.time_zone },
