@@ -16,6 +16,7 @@ import type { Context, Viewer } from "../context";
 import type { Routes } from "../feature";
 import { admit } from "../features/auth/sessions";
 import type { Throttle } from "../throttle";
+import { networkOf } from "./network";
 
 const WRITES_PER_UPLOAD = 5;
 
@@ -93,7 +94,7 @@ export function serveRoutes(
         if (access !== "public") http.viewer = await admit(ctx, token, access);
         if (method === "GET") return;
         await throttle.countWrites(
-          http.viewer?.id ?? http.ip,
+          http.viewer?.id ?? networkOf(http.ip),
           endpoint.multipart && WRITES_PER_UPLOAD,
         );
       },

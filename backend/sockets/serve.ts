@@ -4,7 +4,7 @@ import { Refusal } from "@incotro/domain/errors";
 import type { FastifyInstance } from "fastify";
 import pLimit from "p-limit";
 
-import type { Context } from "../context";
+import type { Context, Viewer } from "../context";
 import type { Feature, SocketHandler } from "../feature";
 import { admit } from "../features/auth/sessions";
 import { toRefusal } from "../http/errors";
@@ -47,8 +47,13 @@ export function serveSockets(
     }
   }
 
+  async function admitSocket(token: unknown): Promise<Viewer> {
+    throttle.refuseIfOverloaded();
+    return admit(ctx, token, "signedIn");
+  }
+
   io.use((socket, next) => {
-    admit(ctx, socket.handshake.auth.token, "signedIn").then(
+    admitSocket(socket.handshake.auth.token).then(
       (viewer) => {
         socket.data = { userId: viewer.id, sessionId: viewer.sessionId };
         next();

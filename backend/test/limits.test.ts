@@ -7,9 +7,11 @@ import { say } from "./talk";
 import { startTestServer } from "./test-server";
 
 const WRITES_PER_MINUTE = 20;
+// This file runs four servers, beside other files' servers, on PostgreSQL's 100 connections.
+const SMALL_POOL = { DATABASE_POOL_SIZE: "4" };
 const [server, direct, proxied] = await Promise.all(
   [{}, {}, { TRUST_PROXY: "loopback" }].map((env) =>
-    serverForFile({ env: { WRITES_PER_MINUTE: String(WRITES_PER_MINUTE), ...env } }),
+    serverForFile({ env: { ...SMALL_POOL, WRITES_PER_MINUTE: String(WRITES_PER_MINUTE), ...env } }),
   ),
 );
 
@@ -58,23 +60,29 @@ test("someone who writes too fast must wait, over HTTP and the socket, but can s
   expect((await write(carrier)).status).toBe(204);
 });
 
+/** Makes three signed-out writes too many, each forwarded for `addressOf` its number. */
+async function refusalsOf(target, addressOf) {
+  const answers = await Promise.all(
+    Array.from({ length: WRITES_PER_MINUTE + 3 }, (_, caller) =>
+      send(target, "/auth/passkey/options", { headers: { "x-forwarded-for": addressOf(caller) } }),
+    ),
+  );
+  return answers.filter(([status]) => status === 429).length;
+}
+
 test("a proxy's header names the caller only when the settings trust that proxy", async () => {
-  async function refusalsOf(target) {
-    const answers = await Promise.all(
-      Array.from({ length: WRITES_PER_MINUTE + 3 }, (_, caller) =>
-        send(target, "/auth/passkey/options", {
-          headers: { "x-forwarded-for": `192.0.2.${caller}` },
-        }),
-      ),
-    );
-    return answers.filter(([status]) => status === 429).length;
-  }
-  expect(await refusalsOf(direct)).toBe(3);
-  expect(await refusalsOf(proxied)).toBe(0);
+  expect(await refusalsOf(direct, (caller) => `192.0.2.${caller}`)).toBe(3);
+  expect(await refusalsOf(proxied, (caller) => `192.0.2.${caller}`)).toBe(0);
+});
+
+test("the addresses of one IPv6 line share an allowance, and other lines have their own", async () => {
+  expect(await refusalsOf(proxied, (caller) => `2001:db8:a:1::${caller}`)).toBe(3);
+  expect(await refusalsOf(proxied, (caller) => `2001:db8:b:${caller}::1`)).toBe(0);
+  expect(await refusalsOf(proxied, (caller) => `::ffff:198.51.100.${caller}`)).toBe(0);
 });
 
 test("a process that lags gives 503 and says when to retry, then serves again", async () => {
-  const lagging = await startTestServer({ env: { EVENT_LOOP_DELAY_MS: "40" } });
+  const lagging = await startTestServer({ env: { ...SMALL_POOL, EVENT_LOOP_DELAY_MS: "40" } });
   const health = () => fetch(`${lagging.url}/health`);
   // The server shares this event loop, and each turn of it is held up.
   const stall = setInterval(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 70));

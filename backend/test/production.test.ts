@@ -44,7 +44,7 @@ test("a malformed setting stops the server with one line that names it", async (
   );
 });
 
-test("under overload, calls beyond the queue get 503 at once and the rest are served", async () => {
+test("under overload, calls and sockets beyond the queue get 503 at once and the rest are served", async () => {
   const ana = await site.customer();
   const statuses = [];
   const call = async () => statuses.push((await ana.attempt("GET /me")).status);
@@ -52,6 +52,7 @@ test("under overload, calls beyond the queue get 503 at once and the rest are se
     for (let count = 0; count < 100; count++) void call();
     await expect.poll(() => statuses.length).toBeGreaterThanOrEqual(70);
     expect(new Set(statuses)).toEqual(new Set([503]));
+    await expect(ana.connect()).rejects.toThrow("unavailable");
   });
   await expect.poll(() => statuses.length).toBe(100);
   expect(new Set(statuses)).toEqual(new Set([503, 200]));

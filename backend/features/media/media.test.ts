@@ -4,7 +4,7 @@ import { readdir } from "node:fs/promises";
 import { LIMITS } from "@incotro/domain/limits";
 import { thumbnailOf } from "@incotro/domain/photos";
 import sharp from "sharp";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { plainJpeg } from "../../test/samples";
 import { serverForFile } from "../../test/server-for-file";
@@ -38,6 +38,18 @@ function sendRaw(contentType, body) {
     body,
   });
 }
+
+it("says to try again while the store is away, and serves the photo when it is back", async () => {
+  const url = await ana.upload();
+  const logged = vi.spyOn(server.ctx.log, "error").mockReturnValueOnce().mockReturnValueOnce();
+  for (const call of ["get", "put"])
+    vi.spyOn(server.ctx.storage, call).mockRejectedValueOnce(new Error("The store is away."));
+
+  expect(await send(await plainJpeg())).toMatchObject({ status: 503 });
+  expect(await statusOf(url)).toBe(503);
+  expect(await statusOf(url)).toBe(200);
+  expect(logged).toHaveBeenCalledTimes(2);
+});
 
 describe("an uploaded photo", () => {
   it("is turned upright when the camera stored it sideways", async () => {
