@@ -1,4 +1,4 @@
-import { subscribe } from "node:diagnostics_channel";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 
 import { expect, test } from "vitest";
 
@@ -98,10 +98,11 @@ const [roles, ...rows] = ACCESS.trim()
   .map((line) => line.trim().split(/ +(?!\/)/));
 
 const served = [];
-subscribe("fastify.initialization", ({ fastify }) =>
-  fastify.addHook("onRoute", ({ method, url }) => void served.push(`${method} ${url}`)),
-);
+const listRoutes = ({ fastify }) =>
+  fastify.addHook("onRoute", ({ method, url }) => void served.push(`${method} ${url}`));
+subscribe("fastify.initialization", listRoutes);
 const server = await serverForFile();
+unsubscribe("fastify.initialization", listRoutes);
 
 async function makeOutsiders() {
   const [newcomer, stranger, rival] = await Promise.all([

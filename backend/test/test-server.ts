@@ -1,7 +1,9 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setTimeout } from "node:timers/promises";
 
+import { dayAt, endOfDay, HOME_TIME_ZONE } from "@incotro/domain/days";
 import { sql } from "kysely";
 
 import { diskStorage } from "../adapters/disk-storage";
@@ -26,8 +28,15 @@ export const TEST_ENV = {
   EVENT_LOOP_DELAY_MS: "0",
 };
 
+/** A test that names today would find it turned into yesterday, so the day's last minute is sat out. */
+async function keepClearOfMidnight() {
+  const msLeft = endOfDay(dayAt(new Date(), HOME_TIME_ZONE), HOME_TIME_ZONE).getTime() - Date.now();
+  if (msLeft < 60_000) await setTimeout(msLeft);
+}
+
 /** The real server on a database of its own, with a mailbox, a tax registry and a clock that tests hold. */
 export async function startTestServer({ env = {}, ...parts } = {}) {
+  await keepClearOfMidnight();
   const database = await createDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), "incotro-media-"));
   const settings = readSettings({
