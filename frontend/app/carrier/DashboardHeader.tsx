@@ -2,6 +2,7 @@ import type { CarrierProfile } from "@incotro/domain/carriers";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { NotificationBell } from "@/app/account/NotificationBell";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
 import { Rating } from "@/components/ui/Rating";
@@ -18,22 +19,25 @@ interface DashboardHeaderProps {
 export function DashboardHeader({ carrier, onSettings }: DashboardHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Column grow gap={space.xs}>
-        <Text role="heading" variant="heading" color="onHero" numberOfLines={2}>
-          {carrier.companyName}
-        </Text>
-        <Row wrap gap={space.sm}>
-          {carrier.verification === "verified" && <VerifiedBadge />}
-          <Rating average={carrier.ratingAvg} count={carrier.ratingCount} onHero />
-        </Row>
-      </Column>
-      <IconButton
-        icon={Settings2}
-        variant="hero"
-        label={t("carrier.settings.title")}
-        onPress={onSettings}
-      />
-    </Row>
+    <Column gap={space.xs}>
+      <Row gap={space.sm}>
+        <Column grow>
+          <Text role="heading" variant="heading" color="onHero" numberOfLines={2}>
+            {carrier.companyName}
+          </Text>
+        </Column>
+        <IconButton
+          icon={Settings2}
+          variant="hero"
+          label={t("carrier.settings.title")}
+          onPress={onSettings}
+        />
+        <NotificationBell />
+      </Row>
+      <Row wrap gap={space.sm}>
+        {carrier.verification === "verified" && <VerifiedBadge />}
+        <Rating average={carrier.ratingAvg} count={carrier.ratingCount} onHero />
+      </Row>
+    </Column>
   );
 }
