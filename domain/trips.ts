@@ -61,6 +61,8 @@ export const tripSchema = z.object({
   booking: bookingSchema,
   noShowFrom: instantSchema,
   cancellation: cancellationSchema.nullable(),
+  /** Tells the customer of a cancelled trip that its request is open just now. */
+  requestReopened: z.boolean(),
   myReview: reviewSchema.nullable(),
   createdAt: instantSchema,
 });

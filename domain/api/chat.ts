@@ -1,5 +1,6 @@
 import { messageSchema, threadSchema } from "../chat";
 import { pageOf, pageQuery } from "../fields";
+import { offerSchema } from "../offers";
 import type { EndpointTable } from "./endpoint";
 
 export const chatEndpoints = {
@@ -9,8 +10,8 @@ export const chatEndpoints = {
     response: pageOf(threadSchema),
   },
   "GET /threads/:threadId": {
-    summary: "A conversation, also one that I may start but have not yet",
-    response: threadSchema,
+    summary: "A conversation with its latest offer, also one that I may start but have not yet",
+    response: threadSchema.extend({ offer: offerSchema.nullable() }),
   },
   "GET /threads/:threadId/messages": {
     summary: "Its messages, newest first",

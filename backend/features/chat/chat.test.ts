@@ -32,6 +32,7 @@ test("an offer starts the thread, and a message reaches both members", async () 
       other: { name: carrier.companyName, phone: null },
     },
   ]);
+  expect((await threadOf(carrier, threadId)).offer).toEqual(offer);
 
   const sent = await say(seller, threadId, "  Bună ziua ");
   expect(sent).toMatchObject({ seq: 1, text: "Bună ziua", senderId: carrier.id, readAt: null });
@@ -152,6 +153,7 @@ test("a verified carrier may ask before offering; nobody else starts a thread on
   expect(await threadOf(carrier, threadIdOf(request.id, carrier.id))).toMatchObject({
     readOnly: false,
     offerId: null,
+    offer: null,
   });
   expect(await customer.list("GET /threads")).toEqual([]);
 

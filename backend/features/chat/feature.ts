@@ -3,6 +3,7 @@ import { parseOrRefuse } from "@incotro/domain/validation";
 import { z } from "zod";
 
 import type { Feature } from "../../feature";
+import { readOffer } from "../offers/reading";
 import { hideMessage, noteOffer, refreshThreadsBetween, refreshThreadsOn } from "./activity";
 import { enterThread } from "./membership";
 import { listMessages, listThreads, markThreadRead, readThread } from "./reading";
@@ -13,8 +14,11 @@ const namedThread = z.object({ threadId: threadIdSchema });
 export const chat: Feature = {
   routes: {
     "GET /threads": (ctx, { viewer, query }) => listThreads(ctx, viewer.id, query.cursor),
-    "GET /threads/:threadId": (ctx, { viewer, params }) =>
-      readThread(ctx, viewer.id, params.threadId),
+    async "GET /threads/:threadId"(ctx, { viewer, params }) {
+      const thread = await readThread(ctx, viewer.id, params.threadId);
+      const offer = thread.offerId ? await readOffer(ctx, viewer.id, thread.offerId) : null;
+      return { ...thread, offer };
+    },
     "GET /threads/:threadId/messages": (ctx, { viewer, params, query }) =>
       listMessages(ctx, viewer.id, params.threadId, query.cursor),
   },

@@ -25,6 +25,7 @@ interface ViewedTripRow extends TripRow {
   carrier: CarrierCard;
   customer_phone: string | null;
   carrier_phone: string | null;
+  reopened_until: Date | null;
   my_review: ViewedReviewRow | null;
 }
 
@@ -47,11 +48,14 @@ export function selectTrips(
       carrierCard("trips.carrier_id").as("carrier"),
       phoneOf("customer").as("customer_phone"),
       phoneOf("carrier").as("carrier_phone"),
+      sql<Date | null>`case when trips.status = 'cancelled' and trips.customer_id = ${viewerId} then
+        (select expires_at from requests where id = trips.request_id and status = 'open')
+      end`.as("reopened_until"),
       jsonObjectFrom(myReview).as("my_review"),
     ]);
 }
 
-export function tripView({ settings }: Scope, viewerId: string, row: ViewedTripRow): Trip {
+export function tripView({ settings, now }: Scope, viewerId: string, row: ViewedTripRow): Trip {
   const { customer_id: customerId, carrier_id: carrierId, booking, cancellation } = row;
   const disclosure = new Disclosure(viewerId, row.status !== "cancelled");
   return {
@@ -85,6 +89,7 @@ export function tripView({ settings }: Scope, viewerId: string, row: ViewedTripR
       ...cancellation,
       reason: disclosure.text(row[`${cancellation.by}_id`], cancellation.reason),
     },
+    requestReopened: row.reopened_until !== null && row.reopened_until > now(),
     myReview: row.my_review && reviewView(viewerId, row.my_review),
     createdAt: row.created_at.toISOString(),
   };

@@ -111,6 +111,7 @@ describe("a trip that falls through", () => {
       tripId: null,
       needsNewDates: false,
     });
+    expect((await customer.call("GET /trips/:id", { params: trip })).requestReopened).toBe(true);
 
     await customer.call("PATCH /requests/:id", { params: request, body: { dropoff: PINS.iasi } });
     await customer.accept(await (await server.carrier()).offer(request));
@@ -118,6 +119,7 @@ describe("a trip that falls through", () => {
     expect(first).toMatchObject({
       booking: { dropoff: { label: "București" } },
       carrier: { phone: null },
+      requestReopened: false,
     });
   });
 
