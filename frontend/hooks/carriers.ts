@@ -10,17 +10,20 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { feedsKey, refreshFeeds } from "@/hooks/feeds";
-import { refreshMe, useMe } from "@/hooks/me";
+import { loadsForMe } from "@/hooks/feeds";
+import { useWhileInFront } from "@/hooks/in-front";
+import { useMe } from "@/hooks/me";
+import { readFirstPage } from "@/hooks/paged-list";
 import { api } from "@/services/api";
-import { onChanged } from "@/services/live-updates";
+import { announceChange, onChanged } from "@/services/live-updates";
 import { queryClient } from "@/services/query-client";
+import { refresh, showAnswer } from "@/services/refresh";
 
-const carrierKeys = {
+export const carrierKeys = {
   all: ["carriers"],
   mine: ["carriers", "mine"],
   counts: ["carriers", "counts"],
-  one: (carrierId: string) => ["carriers", "one", carrierId],
+  details: ["carriers", "one"],
 };
 
 interface MyCarrierQuery extends Pick<UseQueryResult<CarrierProfile>, "error" | "refetch"> {
@@ -31,51 +34,53 @@ interface MyCarrierQuery extends Pick<UseQueryResult<CarrierProfile>, "error" | 
 export function useMyCarrier(): MyCarrierQuery {
   const isCarrier = useMe().roles.includes("carrier");
   const { data, error, refetch } = useQuery({
+    ...useWhileInFront(),
     queryKey: carrierKeys.mine,
     queryFn: () => api("GET /carriers/me", {}),
     enabled: isCarrier,
+    // Many screens use it, and the socket tells of each change.
+    staleTime: Infinity,
   });
   return { data: data ?? (isCarrier ? undefined : null), error, refetch };
 }
 
 export function useCarrier(userId: string): UseQueryResult<CarrierProfile> {
   return useQuery({
-    queryKey: carrierKeys.one(userId),
+    ...useWhileInFront(),
+    queryKey: [...carrierKeys.details, userId],
     queryFn: () => api("GET /carriers/:userId", { params: { userId } }),
+    placeholderData() {
+      const mine = queryClient.getQueryData<CarrierProfile>(carrierKeys.mine);
+      return mine?.userId === userId ? mine : undefined;
+    },
   });
 }
 
 export function useCarrierCounts(): UseQueryResult<DashboardCounts> {
   return useQuery({
+    ...useWhileInFront(),
     queryKey: carrierKeys.counts,
     queryFn: () => api("GET /carriers/me/counts", {}),
   });
 }
 
-export function refreshCarrierCounts(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: carrierKeys.counts });
+export function refreshCarrierCounts(): void {
+  refresh(carrierKeys.counts);
 }
 
 /** A tab stays mounted, and loads close without a word, so coming back to it has to ask again. */
 export function refreshStaleDashboard(): void {
-  for (const queryKey of [carrierKeys.counts, feedsKey]) {
-    void queryClient.refetchQueries(
-      { queryKey, type: "active", stale: true },
-      { cancelRefetch: false },
-    );
-  }
-}
-
-function refreshCarriers(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: carrierKeys.all });
+  void queryClient.refetchQueries(
+    { queryKey: carrierKeys.counts, stale: true },
+    { cancelRefetch: false },
+  );
+  readFirstPage(loadsForMe());
 }
 
 function showSavedProfile(profile: CarrierProfile): void {
-  queryClient.setQueryData(carrierKeys.mine, profile);
+  showAnswer(carrierKeys.mine, profile);
   // The check's result may have overtaken this answer, so ask once more.
-  void refreshCarriers();
-  void refreshMe();
-  void refreshFeeds();
+  announceChange({ resource: "carrier" });
 }
 
 export function useVerifyCompany(): UseMutationResult<CarrierProfile, Error, CompanyInput> {
@@ -92,8 +97,10 @@ export function useSaveCoverage(): UseMutationResult<CarrierProfile, Error, Cove
   });
 }
 
-onChanged("carrier", refreshCarriers);
-onChanged("review", refreshCarriers);
-onChanged("trip", refreshCarriers);
+onChanged("carrier", () => refresh(carrierKeys.all));
+onChanged("review", () => refresh(carrierKeys.all));
+// Only the public profile shows how many trips were completed.
+onChanged("trip", () => refresh(carrierKeys.details));
+onChanged("trip", refreshCarrierCounts);
 onChanged("offer", refreshCarrierCounts);
 onChanged("feed", refreshCarrierCounts);

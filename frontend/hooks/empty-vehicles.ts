@@ -1,18 +1,15 @@
 import type { Answer } from "@incotro/domain/api/endpoints";
 import type { EmptyVehicle, NewEmptyVehicle } from "@incotro/domain/empty-vehicles";
 import type { RegionCode } from "@incotro/domain/regions";
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { refreshCarrierCounts } from "@/hooks/carriers";
-import { refreshFeeds } from "@/hooks/feeds";
-import { findListed, usePagedList, type PagedQuery } from "@/hooks/paged-list";
+import { useDetail, type DetailQuery } from "@/hooks/detail";
+import { refreshReturnLoads } from "@/hooks/feeds";
+import { usePagedList, type ListSource, type PagedQuery } from "@/hooks/paged-list";
 import { api } from "@/services/api";
+import { editPages } from "@/services/cached-lists";
 import { onChanged } from "@/services/live-updates";
-import { queryClient } from "@/services/query-client";
+import { refresh, showAnswer } from "@/services/refresh";
 
 export type PassingTruck = Answer<"GET /requests/:id/trucks">["items"][number];
 
@@ -23,10 +20,10 @@ export interface TruckFilter {
   date?: string;
 }
 
-const vehicleKeys = {
+export const vehicleKeys = {
   lists: ["empty-vehicles", "list"],
   passing: (requestId: string) => ["empty-vehicles", "list", "passing", requestId],
-  one: (id: string) => ["empty-vehicles", "one", id],
+  details: ["empty-vehicles", "one"],
 };
 
 export function useEmptyVehicles(filter: TruckFilter): PagedQuery<EmptyVehicle> {
@@ -36,27 +33,29 @@ export function useEmptyVehicles(filter: TruckFilter): PagedQuery<EmptyVehicle> 
   });
 }
 
-export function useEmptyVehicle(id: string): UseQueryResult<EmptyVehicle> {
-  return useQuery({
-    queryKey: vehicleKeys.one(id),
-    queryFn: () => api("GET /empty-vehicles/:id", { params: { id } }),
-    placeholderData: () =>
-      findListed<EmptyVehicle>(vehicleKeys.lists, (vehicle) => vehicle.id === id),
+export function useEmptyVehicle(id: string): DetailQuery<EmptyVehicle> {
+  return useDetail({
+    id,
+    keys: vehicleKeys,
+    fetchItem: () => api("GET /empty-vehicles/:id", { params: { id } }),
   });
+}
+
+export function trucksPassing(requestId: string): ListSource<PassingTruck> {
+  return {
+    queryKey: vehicleKeys.passing(requestId),
+    fetchPage: (cursor) =>
+      api("GET /requests/:id/trucks", { params: { id: requestId }, query: { cursor } }),
+  };
 }
 
 export function usePassingTrucks(requestId: string, enabled: boolean): PagedQuery<PassingTruck> {
-  return usePagedList({
-    queryKey: vehicleKeys.passing(requestId),
-    enabled,
-    fetchPage: (cursor) =>
-      api("GET /requests/:id/trucks", { params: { id: requestId }, query: { cursor } }),
-  });
+  return usePagedList({ ...trucksPassing(requestId), enabled });
 }
 
 function refreshVehicleLists(): void {
-  void queryClient.invalidateQueries({ queryKey: vehicleKeys.lists });
-  void refreshCarrierCounts();
+  refresh(vehicleKeys.lists);
+  refreshCarrierCounts();
 }
 
 /** Posts a vehicle or, given its id, edits it. */
@@ -69,9 +68,9 @@ export function useSaveEmptyVehicle(
         ? api("PATCH /empty-vehicles/:id", { params: { id }, body })
         : api("POST /empty-vehicles", { body }),
     onSuccess: (vehicle) => {
-      queryClient.setQueryData(vehicleKeys.one(vehicle.id), vehicle);
+      showAnswer([...vehicleKeys.details, vehicle.id], vehicle);
       refreshVehicleLists();
-      void refreshFeeds();
+      refreshReturnLoads(vehicle.id);
     },
   });
 }
@@ -88,10 +87,11 @@ export function useInviteTruck(requestId: string): UseMutationResult<void, Error
   return useMutation({
     mutationFn: (id: string) =>
       api("POST /empty-vehicles/:id/invite", { params: { id }, body: { requestId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: vehicleKeys.passing(requestId) }),
+    onSuccess: (_, id) =>
+      editPages<PassingTruck>(vehicleKeys.passing(requestId), (trucks) =>
+        trucks.map((truck) => (truck.id === id ? { ...truck, invited: true } : truck)),
+      ),
   });
 }
 
-onChanged("request", ({ id }) =>
-  queryClient.invalidateQueries({ queryKey: vehicleKeys.passing(id) }),
-);
+onChanged("request", ({ id }) => refresh(vehicleKeys.passing(id)));

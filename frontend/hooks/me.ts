@@ -4,6 +4,7 @@ import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-q
 import { api } from "@/services/api";
 import { onChanged } from "@/services/live-updates";
 import { queryClient } from "@/services/query-client";
+import { refresh } from "@/services/refresh";
 import { updateUser, useSession } from "@/store/session";
 
 const queryKey = ["me"];
@@ -26,10 +27,6 @@ export function useKeepMeFresh(): void {
   useQuery({ queryKey, queryFn: fetchMe });
 }
 
-export function refreshMe(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey, exact: true });
-}
-
 type Changes = NonNullable<ClientInput<"PATCH /me">["body"]>;
 
 export function useUpdateMe(): UseMutationResult<User, Error, Changes> {
@@ -42,4 +39,4 @@ export function useUpdateMe(): UseMutationResult<User, Error, Changes> {
 }
 
 // Becoming a carrier changes the account's roles and county.
-onChanged("carrier", refreshMe);
+onChanged("carrier", () => refresh(queryKey));

@@ -4,18 +4,23 @@ import { useIsFocused } from "@react-navigation/native";
 import { focusManager, useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useSyncExternalStore } from "react";
 import { api } from "@/services/api";
+import { editPages } from "@/services/cached-lists";
 import { onSocketEvent } from "@/services/live-updates";
 import { onSent } from "@/services/outbox-sender";
-import { queryClient } from "@/services/query-client";
+import { refresh } from "@/services/refresh";
 import { emit } from "@/services/socket";
-import { usePagedList, type PagedQuery, type Pages } from "./paged-list";
+import { usePagedList, type ListSource, type PagedQuery } from "./paged-list";
 
 function keyOf(threadId: string): string[] {
   return ["messages", threadId];
 }
 
-function refreshMessages(threadId: string): void {
-  void queryClient.invalidateQueries({ queryKey: keyOf(threadId) });
+export function messagesIn(threadId: string): ListSource<Message> {
+  return {
+    queryKey: keyOf(threadId),
+    fetchPage: (cursor) =>
+      api("GET /threads/:threadId/messages", { params: { threadId }, query: { cursor } }),
+  };
 }
 
 /** A thread's messages, newest first. */
@@ -23,18 +28,14 @@ export function useMessages({ id: threadId, booked }: Thread): PagedQuery<Messag
   // Booking shows the phone numbers that were hidden in earlier messages.
   const wasBooked = useRef(booked);
   useEffect(() => {
-    if (wasBooked.current !== booked) refreshMessages(threadId);
+    if (wasBooked.current !== booked) refresh(keyOf(threadId));
     wasBooked.current = booked;
   }, [threadId, booked]);
 
   // Events reach each of a user's sockets, joined or not, so a failed join loses nothing.
   useEffect(() => void emit("join", threadId).catch(() => undefined), [threadId]);
 
-  return usePagedList({
-    queryKey: keyOf(threadId),
-    fetchPage: (cursor) =>
-      api("GET /threads/:threadId/messages", { params: { threadId }, query: { cursor } }),
-  });
+  return usePagedList(messagesIn(threadId));
 }
 
 /** Marks the other side's messages as read, but only while the user can see them. */
@@ -56,46 +57,24 @@ export function useMarkAsRead(thread: Thread, messages: PagedQuery<Message>): vo
   }, [mutate, thread.id, screenInFront, appInFront, unreadSeq, messages.dataUpdatedAt]);
 }
 
-/** Edits the loaded pages. `edit` must be harmless to repeat. */
-async function editPages(
-  threadId: string,
-  edit: (messages: Message[], pageIndex: number) => Message[],
-): Promise<void> {
-  const queryKey = keyOf(threadId);
-  function apply(): void {
-    const state = queryClient.getQueryState<Pages<Message>>(queryKey);
-    if (!state?.data) return;
-    const pages = state.data.pages.map((page, i) => ({ ...page, items: edit(page.items, i) }));
-    // One event says nothing of the others that a stale copy has missed.
-    const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
-    queryClient.setQueryData(queryKey, { ...state.data, pages }, { updatedAt });
-  }
-
-  apply();
-  if (queryClient.isFetching({ queryKey }) === 0) return;
-  // An answer already on its way would overwrite the edit, so wait for it and edit again.
-  await queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
-  apply();
-}
-
-async function addMessage(message: Message): Promise<void> {
-  let missedSome = false;
-  await editPages(message.threadId, (messages, pageIndex) => {
+function addMessage(message: Message): void {
+  editPages<Message>(keyOf(message.threadId), (messages, pageIndex) => {
     if (pageIndex > 0) return messages;
     const newestSeq = messages[0]?.seq ?? 0;
-    missedSome = message.seq > newestSeq + 1;
+    const missedSome = message.seq > newestSeq + 1;
+    if (missedSome) refresh(keyOf(message.threadId));
     return message.seq > newestSeq ? [message, ...messages] : messages;
   });
-  if (missedSome) refreshMessages(message.threadId);
 }
 
-function applyReceipt({ threadId, readerId, upToSeq, readAt }: ReadReceipt): Promise<void> {
-  return editPages(threadId, (messages) =>
-    messages.map((message) =>
-      message.senderId !== readerId && message.seq <= upToSeq && !message.readAt
-        ? { ...message, readAt }
-        : message,
-    ),
+export function withReceipt(message: Message, { readerId, upToSeq, readAt }: ReadReceipt): Message {
+  const isRead = message.senderId !== readerId && message.seq <= upToSeq;
+  return isRead && !message.readAt ? { ...message, readAt } : message;
+}
+
+function applyReceipt(receipt: ReadReceipt): void {
+  editPages<Message>(keyOf(receipt.threadId), (messages) =>
+    messages.map((message) => withReceipt(message, receipt)),
   );
 }
 

@@ -5,6 +5,7 @@ import { api } from "@/services/api";
 import { onSocketEvent } from "@/services/live-updates";
 import type { PushService } from "@/services/push";
 import { queryClient } from "@/services/query-client";
+import { refresh } from "@/services/refresh";
 import { usePagedList, type PagedQuery } from "./paged-list";
 import { useServices } from "./services";
 import { refreshUnread } from "./unread";
@@ -18,19 +19,19 @@ export function useNotices(): PagedQuery<Notice> {
   });
 }
 
-export function refreshNotices(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey });
+export function refreshNotices(): void {
+  refresh(queryKey);
+  refreshUnread();
 }
 
 export function useMarkNoticesRead(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => api("POST /notifications/read"),
-    // The open list keeps its "new" marks until it is next opened.
-    onSuccess: () =>
-      Promise.all([
-        refreshUnread(),
-        queryClient.invalidateQueries({ queryKey, refetchType: "none" }),
-      ]),
+    onSuccess() {
+      refreshUnread();
+      // The open list keeps its "new" marks until it is next opened.
+      queryClient.setQueryData(queryKey, (list: unknown) => list, { updatedAt: 0 });
+    },
   });
 }
 

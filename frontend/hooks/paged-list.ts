@@ -1,59 +1,77 @@
 import {
+  hashKey,
   keepPreviousData,
+  noop,
   useInfiniteQuery,
-  type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+import { itemsOf, type ListPage, type Pages } from "@/services/cached-lists";
 import { queryClient } from "@/services/query-client";
-
-export interface ListPage<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-export type Pages<Item> = InfiniteData<ListPage<Item>>;
+import { useWhileInFront } from "./in-front";
 
 /** The infinite query itself, with the rows of all its pages as `items`. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Pages<Item>> & { items: Item[] };
 
-interface PagedListOptions<Item> {
+type Cursor = string | undefined;
+
+export interface ListSource<Item> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<ListPage<Item>>;
+  fetchPage: (cursor: Cursor) => Promise<ListPage<Item>>;
+}
+
+interface PagingOptions<Item> {
+  queryKey: QueryKey;
+  queryFn: (context: { pageParam: Cursor }) => Promise<ListPage<Item>>;
+  initialPageParam: Cursor;
+  getNextPageParam: (page: ListPage<Item>) => string | null;
+}
+
+function pagingOf<Item>({ queryKey, fetchPage }: ListSource<Item>): PagingOptions<Item> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Reads a list that is missing, stale or long: each page kept would add a round to its refresh. */
+export function readFirstPage<Item>(source: ListSource<Item>): void {
+  const isLong = queryClient.getQueryData<Pages<Item>>(source.queryKey)?.pages[1] !== undefined;
+  queryClient
+    .infiniteQuery({ ...pagingOf(source), pages: 1, ...(isLong && { staleTime: 0 }) })
+    .catch(noop);
+}
+
+/** Starts on a list as a screen opens, even if the part that draws it waits for another answer. */
+export function useFirstPage<Item>(source: ListSource<Item>, enabled = true): void {
+  const read = useEffectEvent(() => readFirstPage(source));
+  const key = hashKey(source.queryKey);
+  useEffect(() => {
+    if (enabled) read();
+  }, [key, enabled]);
+}
+
+interface PagedListOptions<Item> extends ListSource<Item> {
   enabled?: boolean;
   /** Keeps the rows on screen while those of a new key, such as another sort, load. */
   keepPrevious?: boolean;
 }
 
-function itemsOf<Item>(data: Partial<Pages<Item>> | undefined): Item[] {
-  return data?.pages?.flatMap((page) => page.items) ?? [];
-}
-
 export function usePagedList<Item>({
-  queryKey,
-  fetchPage,
   enabled,
   keepPrevious,
+  ...source
 }: PagedListOptions<Item>): PagedQuery<Item> {
+  useFirstPage(source, enabled);
   const query = useInfiniteQuery({
-    queryKey,
+    ...useWhileInFront(),
+    ...pagingOf(source),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
   });
   const items = itemsOf(query.data);
   return { ...query, items };
-}
-
-/** Finds a row in the lists under a key, so that its own screen can open before its answer comes. */
-export function findListed<Item>(
-  keyPrefix: QueryKey,
-  matches: (item: Item) => boolean,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<Pages<Item>>({ queryKey: keyPrefix })
-    .flatMap(([, data]) => itemsOf(data))
-    .find(matches);
 }

@@ -1,17 +1,14 @@
 import type { RequestChanges, TransportRequest } from "@incotro/domain/requests";
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
-import { findListed, usePagedList, type PagedQuery, type Pages } from "@/hooks/paged-list";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useDetail, type DetailQuery } from "@/hooks/detail";
+import { usePagedList, type PagedQuery } from "@/hooks/paged-list";
 import { useServices } from "@/hooks/services";
 import { api } from "@/services/api";
-import { onChanged } from "@/services/live-updates";
+import { editPages, holding, putFirst } from "@/services/cached-lists";
+import { announceChange, onChanged } from "@/services/live-updates";
 import { onSent } from "@/services/outbox-sender";
 import type { PhotoFiles } from "@/services/photo-files";
-import { queryClient } from "@/services/query-client";
+import { refresh, showAnswer } from "@/services/refresh";
 import { uploadPhoto } from "@/services/upload-photo";
 import { useUploads, type OutboxPhoto } from "@/store/outbox";
 
@@ -19,31 +16,31 @@ export const requestKeys = {
   all: ["requests"],
   lists: ["requests", "list"],
   mine: ["requests", "list", "mine"],
-  one: (id: string) => ["requests", "one", id],
+  details: ["requests", "one"],
 } as const;
 
-function refreshRequest(id: string): void {
-  void queryClient.invalidateQueries({ queryKey: requestKeys.one(id) });
-  void queryClient.invalidateQueries({ queryKey: requestKeys.mine });
+function refreshRequest(requestId: string): void {
+  refresh([...requestKeys.details, requestId]);
+  refresh(
+    requestKeys.lists,
+    holding<TransportRequest>(({ id }) => id === requestId),
+  );
 }
 
 /** Shows the server's answer at once, on the request's own screen and at the top of my list. */
 function showMine(request: TransportRequest): void {
-  queryClient.setQueryData(requestKeys.one(request.id), request);
-  queryClient.setQueryData<Pages<TransportRequest>>(requestKeys.mine, (list) => {
-    const pages = list?.pages.map((page, index) => {
-      const others = page.items.filter(({ id }) => id !== request.id);
-      return { ...page, items: index === 0 ? [request, ...others] : others };
-    });
-    return list && pages && { ...list, pages };
-  });
+  showAnswer([...requestKeys.details, request.id], request);
+  editPages(requestKeys.mine, putFirst(request));
   // News of it, such as the carriers alerted, may have overtaken this answer.
-  refreshRequest(request.id);
+  announceChange({ resource: "request", id: request.id });
 }
 
-onChanged("request", ({ id }) => refreshRequest(id));
+onChanged("request", ({ id }) => {
+  refreshRequest(id);
+  refresh(requestKeys.mine);
+});
+// A request counts its offers, and shows a carrier their own.
 onChanged("offer", ({ requestId }) => refreshRequest(requestId));
-onChanged("trip", ({ requestId }) => refreshRequest(requestId));
 onSent("request", showMine);
 
 export function useMyRequests(): PagedQuery<TransportRequest> {
@@ -53,12 +50,11 @@ export function useMyRequests(): PagedQuery<TransportRequest> {
   });
 }
 
-export function useRequest(id: string): UseQueryResult<TransportRequest> {
-  return useQuery({
-    queryKey: requestKeys.one(id),
-    queryFn: () => api("GET /requests/:id", { params: { id } }),
-    placeholderData: () =>
-      findListed<TransportRequest>(requestKeys.lists, (request) => request.id === id),
+export function useRequest(id: string): DetailQuery<TransportRequest> {
+  return useDetail({
+    id,
+    keys: requestKeys,
+    fetchItem: () => api("GET /requests/:id", { params: { id } }),
   });
 }
 

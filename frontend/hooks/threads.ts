@@ -1,47 +1,86 @@
-import { readThreadId, type Thread } from "@incotro/domain/chat";
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Message, Thread } from "@incotro/domain/chat";
+import type { ReadReceipt } from "@incotro/domain/socket-events";
 import { api } from "@/services/api";
+import { editPages, holding, itemsOf, putFirst } from "@/services/cached-lists";
 import { onChanged, onSocketEvent } from "@/services/live-updates";
-import { queryClient } from "@/services/query-client";
-import { findListed, usePagedList, type PagedQuery } from "./paged-list";
+import { refresh } from "@/services/refresh";
+import { useDetail, type DetailQuery } from "./detail";
+import { withReceipt } from "./messages";
+import { rememberOffer } from "./offers";
+import { usePagedList, type PagedQuery } from "./paged-list";
 
 const threadKeys = {
-  list: ["threads", "list"],
-  each: ["threads", "one"],
-  one: (threadId: string) => ["threads", "one", threadId],
+  lists: ["threads", "list"],
+  details: ["threads", "one"],
 };
 
 export function useThreads(): PagedQuery<Thread> {
   return usePagedList({
-    queryKey: threadKeys.list,
+    queryKey: threadKeys.lists,
     fetchPage: (cursor) => api("GET /threads", { query: { cursor } }),
   });
 }
 
-export function useThread(threadId: string): UseQueryResult<Thread> {
-  return useQuery({
-    queryKey: threadKeys.one(threadId),
-    queryFn: () => api("GET /threads/:threadId", { params: { threadId } }),
-    initialData: () => findListed<Thread>(threadKeys.list, ({ id }) => id === threadId),
-    initialDataUpdatedAt: 0,
+/** Takes the signal so that an answer after signing out leaves no offer behind. */
+async function fetchThread(threadId: string, { signal }: { signal: AbortSignal }): Promise<Thread> {
+  const { offer, ...thread } = await api(
+    "GET /threads/:threadId",
+    { params: { threadId } },
+    { signal },
+  );
+  if (offer) rememberOffer(offer);
+  return thread;
+}
+
+export function useThread(id: string): DetailQuery<Thread> {
+  return useDetail({ id, keys: threadKeys, fetchItem: fetchThread });
+}
+
+function lastSeqOf({ lastMessage }: Thread): number {
+  return lastMessage?.seq ?? 0;
+}
+
+/** A message brings all that its row needs, unless the list lacks that row or an earlier message. */
+function listMessage(message: Message): void {
+  editPages<Thread>(threadKeys.lists, (threads, pageIndex, list) => {
+    const thread = itemsOf(list).find(({ id }) => id === message.threadId);
+    if (thread && message.seq <= lastSeqOf(thread)) return threads;
+    if (!thread || message.seq > lastSeqOf(thread) + 1) {
+      refresh(threadKeys.lists);
+      return threads;
+    }
+    const unreadCount = thread.unreadCount + Number(message.senderId === thread.other.id);
+    const latest = { ...thread, lastMessage: message, updatedAt: message.sentAt, unreadCount };
+    return putFirst<Thread>(latest)(threads, pageIndex, list);
   });
 }
 
-function refreshList(): void {
-  void queryClient.invalidateQueries({ queryKey: threadKeys.list });
+function listReceipt(receipt: ReadReceipt): void {
+  editPages<Thread>(threadKeys.lists, (threads) =>
+    threads.map((thread) => {
+      if (thread.id !== receipt.threadId || !thread.lastMessage) return thread;
+      const lastMessage = withReceipt(thread.lastMessage, receipt);
+      if (receipt.readerId === thread.other.id) return { ...thread, lastMessage };
+      // Messages that came after the receipt may still be unread.
+      if (lastSeqOf(thread) > receipt.upToSeq) refresh(threadKeys.lists);
+      return { ...thread, lastMessage, unreadCount: 0 };
+    }),
+  );
 }
 
-function refreshThreadsAbout(postId: string): void {
-  refreshList();
-  void queryClient.invalidateQueries({
-    queryKey: threadKeys.each,
-    predicate: ({ queryKey }) => readThreadId(String(queryKey.at(-1))).postId === postId,
-  });
+function refreshThreads(isChanged: (thread: Thread) => boolean): void {
+  refresh(threadKeys.details, isChanged);
+  refresh(threadKeys.lists, holding(isChanged));
 }
 
-onSocketEvent("message:new", refreshList);
-onSocketEvent("message:read", refreshList);
-onChanged("thread", ({ id }) => refreshThreadsAbout(readThreadId(id).postId));
-onChanged("request", ({ id }) => refreshThreadsAbout(id));
-onChanged("offer", ({ requestId }) => refreshThreadsAbout(requestId));
-onChanged("trip", ({ requestId }) => refreshThreadsAbout(requestId));
+onSocketEvent("message:new", listMessage);
+onSocketEvent("message:read", listReceipt);
+onChanged("thread", ({ id }) => {
+  refresh([...threadKeys.details, id]);
+  refresh(threadKeys.lists);
+});
+onChanged("offer", ({ id }) => refreshThreads(({ offerId }) => offerId === id));
+// An edit can change a thread's towns. A booked request changes only in status, which they don't show.
+onChanged("request", ({ id }) =>
+  refreshThreads(({ requestId, booked }) => requestId === id && !booked),
+);

@@ -1,44 +1,48 @@
 import type { Side } from "@incotro/domain/people";
 import { ACTIVE_TRIP_STATUSES } from "@incotro/domain/trip-rules";
 import type { Trip } from "@incotro/domain/trips";
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useDetail, type DetailQuery } from "@/hooks/detail";
 import { useOutbox } from "@/hooks/outbox";
-import { findListed, usePagedList, type PagedQuery } from "@/hooks/paged-list";
+import { usePagedList, type PagedQuery } from "@/hooks/paged-list";
 import { useNow } from "@/hooks/use-now";
 import { api } from "@/services/api";
-import { onChanged } from "@/services/live-updates";
+import { findListed } from "@/services/cached-lists";
+import { announceChange, onChanged } from "@/services/live-updates";
 import { onSent } from "@/services/outbox-sender";
-import { queryClient } from "@/services/query-client";
+import { refresh, showAnswer } from "@/services/refresh";
 import type { OutboxItem } from "@/store/outbox";
 
 const REVIEW_PROMPT_MS = 7 * 24 * 3_600_000;
 
-const tripKeys = {
+export const tripKeys = {
+  all: ["trips"],
   lists: ["trips", "list"],
-  list: (side?: Side) => ["trips", "list", side ?? "both"],
-  one: (id: string) => ["trips", "one", id],
+  list: (side: Side) => ["trips", "list", side],
+  details: ["trips", "one"],
 } as const;
 
 export function refreshTrip(id: string): void {
-  void queryClient.invalidateQueries({ queryKey: tripKeys.one(id) });
-  void queryClient.invalidateQueries({ queryKey: tripKeys.lists });
+  const side = findListed<Trip>(tripKeys.lists, id)?.item.side;
+  refresh([...tripKeys.details, id]);
+  refresh(side ? tripKeys.list(side) : tripKeys.lists);
 }
 
 export function showTrip(trip: Trip): void {
-  queryClient.setQueryData(tripKeys.one(trip.id), trip);
-  // This also drops a read that began before the change, and would put the old status back.
-  refreshTrip(trip.id);
+  const { id, requestId } = trip;
+  showAnswer([...tripKeys.details, id], trip);
+  announceChange({ resource: "trip", id, requestId });
+  announceChange({ resource: "request", id: requestId });
 }
 
 onChanged("trip", ({ id }) => refreshTrip(id));
+// A cancelled trip says whether its request is open again.
+onChanged("request", ({ id }) =>
+  refresh<Trip>(tripKeys.details, (trip) => trip.requestId === id && trip.status === "cancelled"),
+);
 onSent("tripStep", showTrip);
 
-export function useTrips(side?: Side): PagedQuery<Trip> {
+export function useTrips(side: Side): PagedQuery<Trip> {
   return usePagedList({
     queryKey: tripKeys.list(side),
     fetchPage: (cursor) => api("GET /trips", { query: { side, cursor } }),
@@ -46,7 +50,7 @@ export function useTrips(side?: Side): PagedQuery<Trip> {
 }
 
 /** The trips under way, and those just delivered that the user has yet to review. */
-export function useCurrentTrips(side?: Side): PagedQuery<Trip> {
+export function useCurrentTrips(side: Side): PagedQuery<Trip> {
   const trips = useTrips(side);
   const now = useNow();
   const awaitsReview = ({ myReview, events }: Trip): boolean =>
@@ -60,11 +64,11 @@ export function useCurrentTrips(side?: Side): PagedQuery<Trip> {
   return { ...trips, items };
 }
 
-export function useTrip(id: string): UseQueryResult<Trip> {
-  return useQuery({
-    queryKey: tripKeys.one(id),
-    queryFn: () => api("GET /trips/:id", { params: { id } }),
-    placeholderData: () => findListed<Trip>(tripKeys.lists, (trip) => trip.id === id),
+export function useTrip(id: string): DetailQuery<Trip> {
+  return useDetail({
+    id,
+    keys: tripKeys,
+    fetchItem: () => api("GET /trips/:id", { params: { id } }),
   });
 }
 

@@ -2,7 +2,7 @@ import type { Answer } from "@incotro/domain/api/endpoints";
 import { useQuery } from "@tanstack/react-query";
 import { api } from "@/services/api";
 import { onSocketEvent } from "@/services/live-updates";
-import { queryClient } from "@/services/query-client";
+import { refresh } from "@/services/refresh";
 import { accountIdOf, useSession } from "@/store/session";
 
 const queryKey = ["unread"];
@@ -10,17 +10,22 @@ const NONE = { notifications: 0, messages: 0 };
 
 /** The counts on the bell and on the Messages tab. */
 export function useUnreadCounts(): Answer<"GET /me/unread"> {
-  return useQuery({ queryKey, queryFn: () => api("GET /me/unread") }).data ?? NONE;
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => api("GET /me/unread"),
+    // The tab bar keeps them fresh, so a bell that shows later has nothing to ask.
+    refetchOnMount: ({ state }) => state.isInvalidated,
+  });
+  return data ?? NONE;
 }
 
-export function refreshUnread(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey });
+export function refreshUnread(): void {
+  refresh(queryKey);
 }
 
 function isMe(userId: string): boolean {
   return userId === accountIdOf(useSession.getState());
 }
 
-onSocketEvent("notification:new", refreshUnread);
 onSocketEvent("message:new", ({ senderId }) => !isMe(senderId) && refreshUnread());
 onSocketEvent("message:read", ({ readerId }) => isMe(readerId) && refreshUnread());

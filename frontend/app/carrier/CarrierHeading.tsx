@@ -1,4 +1,5 @@
 import type { CarrierProfile } from "@incotro/domain/carriers";
+import type { CarrierSummary } from "@incotro/domain/people";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
@@ -9,10 +10,11 @@ import { VerifiedBadge } from "@/components/VerifiedBadge";
 import { space } from "@/constants/theme";
 
 interface CarrierHeadingProps {
-  carrier: CarrierProfile;
+  carrier: CarrierProfile | CarrierSummary;
 }
 
 export function CarrierHeading({ carrier }: CarrierHeadingProps): ReactElement {
+  const isVerified = "verified" in carrier ? carrier.verified : carrier.verification === "verified";
   return (
     <Card>
       <Column center gap={space.sm}>
@@ -20,7 +22,7 @@ export function CarrierHeading({ carrier }: CarrierHeadingProps): ReactElement {
         <Text role="heading" variant="heading" center>
           {carrier.companyName}
         </Text>
-        {carrier.verification === "verified" && <VerifiedBadge />}
+        {isVerified && <VerifiedBadge />}
         <Rating average={carrier.ratingAvg} count={carrier.ratingCount} />
       </Column>
     </Card>

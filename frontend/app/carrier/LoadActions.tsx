@@ -1,3 +1,4 @@
+import type { CarrierProfile } from "@incotro/domain/carriers";
 import { threadIdOf } from "@incotro/domain/chat";
 import { isLiveOffer } from "@incotro/domain/negotiation";
 import type { TransportRequest } from "@incotro/domain/requests";
@@ -10,21 +11,21 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import type { Action } from "@/components/ui/types";
-import { useMyCarrier } from "@/hooks/carriers";
 import { useMe } from "@/hooks/me";
 import { useMyOfferLabel } from "./use-my-offer-label";
 
 interface LoadActionsProps {
   load: TransportRequest;
+  /** The viewer's profile: null if they have none, undefined while it loads. */
+  carrier: CarrierProfile | null | undefined;
   truckDay?: string;
 }
 
-export function LoadActions({ load, truckDay }: LoadActionsProps): ReactElement {
+export function LoadActions({ load, carrier, truckDay }: LoadActionsProps): ReactElement {
   const { t } = useTranslation();
   const labelOf = useMyOfferLabel();
   const navigation = useNavigation();
   const me = useMe();
-  const carrier = useMyCarrier().data;
   const { id: requestId, myOffer, tripId } = load;
   const offer = {
     label: t("carrier.load.offer"),

@@ -18,6 +18,7 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
+import { useMyCarrier } from "@/hooks/carriers";
 import { refreshFeeds } from "@/hooks/feeds";
 import { useRequest } from "@/hooks/requests";
 import { useFormat } from "@/hooks/use-format";
@@ -29,11 +30,12 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
   const format = useFormat();
   const query = useRequest(route.params.requestId);
   const load = query.data;
+  const carrier = useMyCarrier().data;
 
   // Carriers who only looked are not told when a load closes, so a feed may still list it.
   const isGone = isRefusal(query.error);
   useEffect(() => {
-    if (isGone) void refreshFeeds();
+    if (isGone) refreshFeeds();
   }, [isGone]);
   if (!load || isGone) return <RequestUnavailable query={query} />;
 
@@ -46,7 +48,9 @@ export function LoadDetail({ navigation, route }: ScreenProps<"LoadDetail">): Re
         load.offerCount > 0 ? `${age} · ${t("terms.offers", { count: load.offerCount })}` : age
       }
       footer={
-        (isOpen || load.myOffer) && <LoadActions load={load} truckDay={route.params.truckDay} />
+        (isOpen || load.myOffer) && (
+          <LoadActions load={load} carrier={carrier} truckDay={route.params.truckDay} />
+        )
       }
       action={
         <SafetyMenu

@@ -1,4 +1,5 @@
 import type { EmptyVehicle } from "@incotro/domain/empty-vehicles";
+import type { CarrierSummary } from "@incotro/domain/people";
 
 export type CarrierParams = {
   /** The tax ID form, for a first check or a new one. */
@@ -6,7 +7,8 @@ export type CarrierParams = {
   CarrierVerification: undefined;
   CarrierCoverage: { onboarding: true } | undefined;
   CarrierSettings: undefined;
-  CarrierProfile: { carrierId: string };
+  /** `summary` is what the row that was tapped shows, to draw until the profile comes. */
+  CarrierProfile: { carrierId: string; summary?: CarrierSummary };
   ForYou: undefined;
   Emergencies: undefined;
   MyOffers: undefined;

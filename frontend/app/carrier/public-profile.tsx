@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SafetyMenu } from "@/app/account/SafetyMenu";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { Page } from "@/components/ui/Page";
+import { QueryView } from "@/components/ui/QueryView";
 import { Section } from "@/components/ui/Section";
 import { useCarrier } from "@/hooks/carriers";
 import { useMe } from "@/hooks/me";
@@ -15,11 +16,11 @@ import { WaitingPage } from "./WaitingPage";
 
 export function PublicProfile({ navigation, route }: ScreenProps<"CarrierProfile">): ReactElement {
   const { t } = useTranslation();
-  const { carrierId } = route.params;
+  const { carrierId, summary } = route.params;
   const isMine = useMe().id === carrierId;
   const query = useCarrier(carrierId);
   const reviews = useReviews(carrierId, "carrier");
-  const carrier = query.data;
+  const carrier = query.data ?? (query.error ? undefined : summary);
   const title = t("carrier.settings.title");
   if (!carrier) return <WaitingPage title={title} query={query} />;
 
@@ -43,10 +44,16 @@ export function PublicProfile({ navigation, route }: ScreenProps<"CarrierProfile
         header={
           <>
             <CarrierHeading carrier={carrier} />
-            <CarrierRecord carrier={carrier} />
-            <Section title={t("carrier.section.reviews")}>
-              <RatingBreakdown carrier={carrier} />
-            </Section>
+            <QueryView query={query}>
+              {(profile) => (
+                <>
+                  <CarrierRecord carrier={profile} />
+                  <Section title={t("carrier.section.reviews")}>
+                    <RatingBreakdown carrier={profile} />
+                  </Section>
+                </>
+              )}
+            </QueryView>
           </>
         }
       />

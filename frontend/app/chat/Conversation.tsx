@@ -8,7 +8,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Column } from "@/components/ui/Column";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/theme";
-import { useOffer } from "@/hooks/offers";
+import { useRememberedOffer } from "@/hooks/offers";
 import { themedStyles } from "@/hooks/use-theme";
 import { CallBar } from "./CallBar";
 import { Composer } from "./Composer";
@@ -26,7 +26,7 @@ export function Conversation({ thread }: ConversationProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, route } = useThreadTitles(thread);
-  const offer = useOffer(thread.offerId).data;
+  const offer = useRememberedOffer(thread.offerId);
   const list = useRef<FlatList<ThreadEntry>>(null);
   const [composing, setComposing] = useState(false);
   // Above an open keyboard, a small phone has room for the deal or for the messages.

@@ -18,8 +18,9 @@ interface OffersSectionProps {
 export function OffersSection({ request }: OffersSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sort, setSort] = useState(defaultOfferSort(request.type));
-  const offers = useOffers(request.id, sort);
+  const usualSort = defaultOfferSort(request.type);
+  const [sort, setSort] = useState(usualSort);
+  const offers = useOffers(request.id, sort === usualSort ? undefined : sort);
   const count = request.offerCount;
   if (count === 0 && offers.items.length === 0) return null;
 

@@ -42,7 +42,7 @@ function OfferBody({ offer }: OfferBodyProps): ReactElement {
           <ListRow
             icon={Building2}
             label={t("offers.seeCarrier")}
-            onPress={() => navigate("CarrierProfile", { carrierId })}
+            onPress={() => navigate("CarrierProfile", { carrierId, summary: offer.carrier })}
           />
         )}
         <ListRow

@@ -12,7 +12,7 @@ import { useFieldErrorText } from "@/hooks/use-error-text";
 import { isRefusal } from "@/services/api-error";
 
 interface CancelSheetProps {
-  request: TransportRequest;
+  request: Pick<TransportRequest, "id" | "status">;
   onClose: () => void;
 }
 

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { UseQueryResult } from "@tanstack/react-query";
 import Lock from "lucide-react-native/icons/lock";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
@@ -7,10 +6,11 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Page } from "@/components/ui/Page";
 import { QueryView } from "@/components/ui/QueryView";
+import type { DetailQuery } from "@/hooks/detail";
 import { isRefusal } from "@/services/api-error";
 
 interface RequestUnavailableProps {
-  query: UseQueryResult;
+  query: DetailQuery<unknown>;
 }
 
 /** Stands in for a request that is still loading, is out of reach, has closed or never was. */

@@ -24,6 +24,7 @@ import { CancelSheet } from "./CancelSheet";
 import { QueuedRequestCard } from "./QueuedRequestCard";
 import { RequestUnavailable } from "./RequestUnavailable";
 import { ShareSheet } from "./ShareSheet";
+import { useRequestLists } from "./use-request-lists";
 
 interface NextMoveProps {
   request: TransportRequest;
@@ -60,6 +61,7 @@ function PublishedRequest({ requestId }: PublishedRequestProps): ReactElement {
   const query = useRequest(requestId);
   const [sheet, setSheet] = useState<"share" | "cancel" | null>(null);
   const request = query.data;
+  useRequestLists(requestId, !request);
   if (!request) return <RequestUnavailable query={query} />;
 
   const isOpen = request.status === "open";

@@ -12,7 +12,6 @@ import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { useRequest } from "@/hooks/requests";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/hooks/use-now";
 import { useTripWords } from "@/hooks/use-trip-words";
@@ -20,14 +19,6 @@ import { promisedArrival } from "./promised-arrival";
 
 interface TripHeadlineProps {
   trip: Trip;
-}
-
-function ReopenedNote({ trip }: TripHeadlineProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { data: request } = useRequest(trip.requestId);
-  return request?.status === "open" ? (
-    <Banner tone="success" message={t("trips.reopened")} />
-  ) : null;
 }
 
 /** What matters most just now: that it is booked, when help comes, or how the trip ended. */
@@ -47,7 +38,7 @@ export function TripHeadline({ trip }: TripHeadlineProps): ReactElement | null {
           title={t(`trips.cancelled.${cancellation.kind}`)}
           message={cancellation.reason}
         />
-        {trip.side === "customer" && <ReopenedNote trip={trip} />}
+        {trip.requestReopened && <Banner tone="success" message={t("trips.reopened")} />}
       </Column>
     );
   }

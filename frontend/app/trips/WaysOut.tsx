@@ -1,12 +1,11 @@
 import { cancelRefusal } from "@incotro/domain/request-rules";
-import { callOffRefusal } from "@incotro/domain/trip-rules";
+import { callOffRefusal, requestStatusAt } from "@incotro/domain/trip-rules";
 import type { Trip } from "@incotro/domain/trips";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CancelSheet } from "@/app/requests/CancelSheet";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
-import { useRequest } from "@/hooks/requests";
 import { refreshTrip } from "@/hooks/trips";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/hooks/use-now";
@@ -21,12 +20,12 @@ export function WaysOut({ trip }: WaysOutProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { data: request } = useRequest(trip.requestId);
   const [sheet, setSheet] = useState<"callOff" | "cancel">();
   const { side, status } = trip;
   const refusal = callOffRefusal(trip, side, new Date(now));
   if (status === "cancelled" || refusal === "trip_loaded") return null;
 
+  const request = { id: trip.requestId, status: requestStatusAt(status) };
   const close = (): void => {
     setSheet(undefined);
     refreshTrip(trip.id);
@@ -42,7 +41,7 @@ export function WaysOut({ trip }: WaysOutProps): ReactElement | null {
         }
         onPress={() => setSheet("callOff")}
       />
-      {side === "customer" && request && !cancelRefusal(request.status) && (
+      {side === "customer" && !cancelRefusal(request.status) && (
         <Button
           variant="dangerSoft"
           label={t("request.cancel.action")}
@@ -50,7 +49,7 @@ export function WaysOut({ trip }: WaysOutProps): ReactElement | null {
         />
       )}
       {sheet === "callOff" && <CallOffSheet trip={trip} onClose={close} />}
-      {sheet === "cancel" && request && <CancelSheet request={request} onClose={close} />}
+      {sheet === "cancel" && <CancelSheet request={request} onClose={close} />}
     </Column>
   );
 }

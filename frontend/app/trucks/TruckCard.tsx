@@ -38,7 +38,7 @@ export function TruckCard({ truck, children }: TruckCardProps): ReactElement {
       <EmptyVehicleSummary vehicle={truck} />
       {truck.detourKm !== undefined && <DetourPill km={truck.detourKm} />}
       <Touchable
-        onPress={() => navigation.navigate("CarrierProfile", { carrierId })}
+        onPress={() => navigation.navigate("CarrierProfile", { carrierId, summary: carrier })}
         style={styles.carrier}
       >
         <Column grow gap={space.xs}>
