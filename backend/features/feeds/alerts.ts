@@ -9,7 +9,9 @@ import type { RequestRow } from "../../db/tables/deals";
 import { takeTurn } from "../../db/turns";
 import { enqueue, type Job } from "../../jobs/job";
 import { isOpen } from "../requests/lifecycle";
-import { matchingCarriers, passingCarriers, towingCarriers, type Hearer } from "./audience";
+import { matchingCarriers, passingCarriers, towingCarriers, type Audience } from "./audience";
+
+const NOBODY: Audience = { everyone: [], keen: [] };
 
 /** Those already alerted, and those who have bid: they hear of the request as its bidders. */
 async function awareOf({ db }: Transaction, { id }: RequestRow): Promise<Set<string>> {
@@ -42,18 +44,16 @@ export async function recordAlert(
 async function alertOnce(
   tx: Transaction,
   request: RequestRow,
-  audiences: [AlertReason, Hearer[]][],
+  audiences: [AlertReason, Audience][],
 ): Promise<void> {
   const aware = await awareOf(tx, request);
-  for (const [reason, hearers] of audiences) {
-    const carrierIds = hearers
-      .filter(({ id, notify_loads }) => notify_loads && !aware.has(id))
-      .map(({ id }) => id);
+  for (const [reason, { keen }] of audiences) {
+    const carrierIds = keen.filter((id) => !aware.has(id));
     if (carrierIds.length === 0) continue;
     for (const id of carrierIds) aware.add(id);
     await tx.announce("carriers.alerted", { request, carrierIds, reason });
   }
-  const everyone = new Set(audiences.flatMap(([, hearers]) => hearers.map(({ id }) => id)));
+  const everyone = new Set(audiences.flatMap(([, audience]) => audience.everyone));
   tx.tell([...everyone], { resource: "feed", requestId: request.id });
 }
 
@@ -83,7 +83,7 @@ export const alertCarriers: Job<{ requestId: string }> = {
     whileOpen(ctx, requestId, async (tx, request) => {
       const county = isEmergency(request as Cargo) && request.pickup.county;
       await alertOnce(tx, request, [
-        ["emergency", county ? await towingCarriers(tx, request, [county]) : []],
+        ["emergency", county ? await towingCarriers(tx, request, [county]) : NOBODY],
         ["return_load", await passingCarriers(tx, request)],
         ["match", await matchingCarriers(tx, request)],
       ]);

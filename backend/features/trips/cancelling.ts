@@ -1,6 +1,5 @@
 import { Refusal } from "@incotro/domain/errors";
-import { approximate } from "@incotro/domain/places";
-import { callOffRefusal, hasGoodsOnBoard } from "@incotro/domain/trip-rules";
+import { callOffRefusal } from "@incotro/domain/trip-rules";
 import type { Cancellation, Trip } from "@incotro/domain/trips";
 
 import type { Context, Transaction } from "../../context";
@@ -12,7 +11,7 @@ import { cancelBookedRequest, reopenRequest, updateRequest } from "../requests/l
 import { readTrip } from "./reading";
 import { lockTrip, recordStatus } from "./timeline";
 
-async function cancelTrip(
+export async function cancelTrip(
   tx: Transaction,
   trip: TripRow,
   request: RequestRow,
@@ -77,45 +76,5 @@ export async function closeStuckTrip(
       kind: "operator",
       reason,
     });
-  }
-}
-
-/** Cancels a leaving user's unfinished trips, and takes their addresses and photos out of all. */
-export async function leaveTrips(tx: Transaction, userId: string): Promise<void> {
-  const theirs = await tx.db
-    .selectFrom("trips")
-    .select("id")
-    .where((eb) => eb.or({ customer_id: userId, carrier_id: userId }))
-    .orderBy("request_id")
-    .execute();
-
-  for (const { id } of theirs) {
-    const { trip, request } = await lockTrip(tx, id);
-    const by = sideIn(trip, userId);
-    if (by === "carrier" && hasGoodsOnBoard(trip.status)) throw new Refusal("goods_on_board");
-
-    const { pickup, dropoff } = trip.booking;
-    const booking = {
-      ...trip.booking,
-      pickup: approximate(pickup),
-      dropoff: dropoff && approximate(dropoff),
-    };
-    const events = trip.events.map((event) => ({ ...event, photoIds: [] }));
-    const cleared = await tx.db
-      .updateTable("trips")
-      .set(
-        by === "customer"
-          ? { booking: JSON.stringify(booking) }
-          : { events: JSON.stringify(events) },
-      )
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-
-    if (!trip.active) continue;
-    await cancelTrip(tx, cleared, request, { by, kind: "account_deleted", reason: "" });
-    await (by === "carrier"
-      ? reopenRequest(tx, request, userId)
-      : cancelBookedRequest(tx, request));
   }
 }

@@ -1,6 +1,7 @@
 import type { Feature } from "../../feature";
 import { acceptOffer } from "./booking";
-import { callOffTrip, cancelTripOf, leaveTrips } from "./cancelling";
+import { callOffTrip, cancelTripOf } from "./cancelling";
+import { leaveTrips } from "./leaving";
 import { listTrips, readTrip } from "./reading";
 import { stepTrip } from "./stepping";
 
