@@ -1,6 +1,10 @@
 import type { ServerEvents } from "@incotro/domain/socket-events";
+import { chunk } from "es-toolkit/array";
 
 import type { SocketServer } from "./hub";
+
+/** So many fit one NOTIFY. A larger event goes through a table, which costs far more. */
+const USERS_PER_EVENT = 150;
 
 /** The connected apps, on whichever process. */
 export interface Live {
@@ -16,14 +20,14 @@ export interface Live {
 
 /** Each socket is in two rooms, named by its user's id and its session's. */
 export function liveOn(io: SocketServer): Live {
-  // To Socket.IO, no rooms means everyone; hence the checks for an empty list.
   return {
     emit(userIds, name, ...payload) {
-      if (userIds.length > 0) io.to(userIds).emit(name, ...(payload as never));
+      for (const some of chunk(userIds, USERS_PER_EVENT)) io.to(some).emit(name, ...(payload as never));
     },
     // The app hangs up the transport itself; doing it here too would cut off its goodbye.
     disconnect: (room) => io.in(room).disconnectSockets(),
     async connectedAmong(userIds) {
+      // To Socket.IO, no rooms means everyone.
       const sockets = userIds.length > 0 ? await io.in(userIds).fetchSockets() : [];
       return new Set(sockets.map((socket) => socket.data.userId));
     },

@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit/array";
+
 import type { Context, Scope, Viewer } from "../../context";
 import { takeTurn } from "../../db/turns";
 import { enqueue, type Job } from "../../jobs/job";
@@ -52,8 +54,7 @@ export const pushNotice: Job<{ seq: number; sessionIds: string[] }> = {
 };
 
 export async function queuePushes(scope: Scope, seq: number, sessions: string[]): Promise<void> {
-  for (let first = 0; first < sessions.length; first += DEVICES_PER_JOB) {
-    const sessionIds = sessions.slice(first, first + DEVICES_PER_JOB);
+  for (const sessionIds of chunk(sessions, DEVICES_PER_JOB)) {
     await enqueue(scope, pushNotice, { seq, sessionIds }, { maxAttempts: MOST_TRIES });
   }
 }
