@@ -10,6 +10,7 @@ const plainScreens = [
   ["language", { screen: "LanguageSettings" }],
   ["delete-account", { screen: "DeleteAccount" }],
   ["passkeys-empty", { screen: "Passkeys" }, "GET /me/passkeys"],
+  ["blocked-empty", { screen: "BlockedPeople" }, "GET /blocks"],
   ["notifications-empty", { screen: "Notifications" }, "GET /notifications"],
 ] as const;
 

@@ -35,7 +35,7 @@ export function findMisfitText(): string[] {
         element.scrollHeight > element.clientHeight + 4 * SLACK;
       if (isCut && element.closest("[role=heading], [role=tab]"))
         faults.add(`cut short: ${node.textContent}`);
-      continue;
+      if (isCut) continue;
     }
     for (const { 0: word, index } of (node.textContent ?? "").matchAll(WORD)) {
       const [box, ...rest] = boxesOf(node, index, index + word.length);
