@@ -14,6 +14,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { requestTypeIcons } from "@/constants/icons";
 import { radius, space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { themedStyles, useColors } from "@/hooks/use-theme";
 import { useTripWords } from "@/hooks/use-trip-words";
 
@@ -32,6 +33,8 @@ export function LiveTripCard({ trip, onPress, onReview }: LiveTripCardProps): Re
   const colors = useColors();
   const styles = useStyles();
   const { otherName, statusName } = useTripWords(trip);
+  const isCramped = useIsCramped();
+  const end = isCramped ? styles.wholeName : styles.half;
   const { booking, status } = trip;
   const Icon = requestTypeIcons[booking.type];
   const isLive = status !== "delivered" && status !== "cancelled";
@@ -40,13 +43,13 @@ export function LiveTripCard({ trip, onPress, onReview }: LiveTripCardProps): Re
   return (
     <Card style={styles.card}>
       <Touchable onPress={onPress} style={styles.trip}>
-        <Row style={styles.ends}>
-          <Column grow gap={2}>
+        <Row wrap={isCramped} rowGap={space.xs} style={styles.ends}>
+          <Column gap={2} style={end}>
             <Text variant="section">{booking.pickup.label}</Text>
             <Text variant="caption">{format.day(booking.pickupDate)}</Text>
           </Column>
           {booking.dropoff && (
-            <Column grow gap={2}>
+            <Column gap={2} style={end}>
               <Text variant="section" style={styles.right}>
                 {booking.dropoff.label}
               </Text>
@@ -89,6 +92,8 @@ const useStyles = themedStyles((colors) => ({
   card: { gap: space.md, padding: space.lg },
   trip: { gap: space.md },
   ends: { alignItems: "flex-start" },
+  half: { flex: 1 },
+  wholeName: { flexGrow: 1, maxWidth: "100%" },
   right: { textAlign: "right" },
   track: { flexDirection: "row", alignItems: "center" },
   line: { height: 3, borderRadius: radius.full, backgroundColor: colors.border },

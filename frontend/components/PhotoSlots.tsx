@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, TOUCH_TARGET } from "@/constants/theme";
 import { useServices } from "@/hooks/services";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { themedStyles, useColors } from "@/hooks/use-theme";
 import type { OutboxPhoto } from "@/store/outbox";
 
@@ -23,6 +24,7 @@ export function PhotoSlots({ photos, onChange }: PhotoSlotsProps): ReactElement 
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const { photoFiles } = useServices();
   const [isAdding, setAdding] = useState(false);
   const [opened, setOpened] = useState<number | null>(null);
@@ -55,7 +57,7 @@ export function PhotoSlots({ photos, onChange }: PhotoSlotsProps): ReactElement 
         </View>
       ))}
       {room > 0 && (
-        <View style={[styles.cell, styles.restOfRow]}>
+        <View style={[styles.cell, styles.restOfRow, isCramped && styles.wide]}>
           <Touchable onPress={() => setAdding(true)} style={styles.slot}>
             <ImagePlus size={26} color={colors.primary} />
             <Text variant="tag" color="heading" center>
@@ -81,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
   cell: { width: "33.33%", padding: space.xs },
   restOfRow: { flexGrow: 1 },
+  wide: { width: "66%" },
   slot: {
     flexGrow: 1,
     minHeight: 88,

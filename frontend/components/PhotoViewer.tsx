@@ -47,7 +47,7 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps):
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row spread style={styles.bar}>
-          <Text variant="strong" color="paper" aria-live="polite">
+          <Text variant="strong" color="paper" aria-live="polite" style={styles.name}>
             {nameOf(shown)}
           </Text>
           <IconButton icon={X} variant="hero" label={t("common.close")} onPress={onClose} />
@@ -101,5 +101,6 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps):
 
 const useStyles = themedStyles((colors) => ({
   viewer: { flex: 1, backgroundColor: colors.ink },
+  name: { flex: 1 },
   bar: { paddingHorizontal: space.gutter, paddingVertical: space.md },
 }));

@@ -164,6 +164,9 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** How far text follows the phone's text size. */
+export const textGrowth = { full: 2, slight: 1.3 } as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, section: 24 } as const;
 export const radius = { control: 12, tile: 16, row: 20, card: 24, sheet: 36, full: 999 } as const;
 

@@ -62,5 +62,5 @@ test("with large text, two tiles no longer share a line", () => {
   Dimensions.set({ window });
   render(<TypeTiles />);
 
-  for (const tile of screen.getAllByRole("button")) expect(tile).toHaveStyle({ minWidth: 240 });
+  for (const tile of screen.getAllByRole("button")) expect(tile).toHaveStyle({ width: "100%" });
 });

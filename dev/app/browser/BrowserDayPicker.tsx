@@ -6,8 +6,9 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { TextGrowth } from "@/components/ui/TextGrowth";
 import { Touchable } from "@/components/ui/Touchable";
-import { radius, TOUCH_TARGET } from "@/constants/theme";
+import { radius, textGrowth, TOUCH_TARGET } from "@/constants/theme";
 import { themedStyles } from "@/hooks/use-theme";
 import type { DayPickerProps } from "@/services/day-picker";
 import { useLanguage } from "@/store/preferences";
@@ -59,29 +60,34 @@ export function BrowserDayPicker({
           label={monthName(-1)}
           onPress={() => setMonth(month.minus({ months: 1 }))}
         />
-        <Text variant="strong">{monthName(0)}</Text>
+        <Text variant="strong" center style={styles.month}>
+          {monthName(0)}
+        </Text>
         <IconButton
           icon={ChevronRight}
           label={monthName(1)}
           onPress={() => setMonth(month.plus({ months: 1 }))}
         />
       </View>
-      <View style={styles.grid}>
-        {Info.weekdays("short", { locale }).map((weekday) => (
-          <View key={weekday} style={styles.cell}>
-            <Text variant="caption" color="textMuted">
-              {weekday}
-            </Text>
-          </View>
-        ))}
-        {CELLS.map(cell)}
-      </View>
+      <TextGrowth value={textGrowth.slight}>
+        <View style={styles.grid}>
+          {Info.weekdays("short", { locale }).map((weekday) => (
+            <View key={weekday} style={styles.cell}>
+              <Text variant="caption" color="textMuted">
+                {weekday}
+              </Text>
+            </View>
+          ))}
+          {CELLS.map(cell)}
+        </View>
+      </TextGrowth>
     </Sheet>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  months: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  months: { flexDirection: "row", alignItems: "center" },
+  month: { flex: 1 },
   grid: { flexDirection: "row", flexWrap: "wrap" },
   cell: {
     width: "14.28%",

@@ -21,8 +21,10 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
 import { useMe } from "@/hooks/me";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useOpenLegalPage } from "@/hooks/use-legal-pages";
 import { useLanguage } from "@/store/preferences";
+import { wrappableEmail } from "@/utils/wrappable-email";
 import { DownloadRow } from "./DownloadRow";
 import { NotificationsDenied } from "./NotificationsDenied";
 import { SignOutRow } from "./SignOutRow";
@@ -33,17 +35,18 @@ export function AccountOverview(): ReactElement {
   const me = useMe();
   const language = useLanguage();
   const openLegalPage = useOpenLegalPage();
+  const isCramped = useIsCramped();
   return (
     <Page warm title={t("common.tabs.account")}>
       <NotificationsDenied />
       <Card>
         <Row gap={space.lg}>
-          <Avatar name={me.displayName} size={60} />
+          {!isCramped && <Avatar name={me.displayName} size={60} />}
           <Column grow gap={2}>
             <Text variant="heading" numberOfLines={2}>
               {me.displayName}
             </Text>
-            <Text variant="small">{me.email}</Text>
+            <Text variant="small">{wrappableEmail(me.email)}</Text>
           </Column>
         </Row>
       </Card>

@@ -12,17 +12,19 @@ import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
 import { useBlocks, useUnblock } from "@/hooks/safety";
 import { useFailureToast } from "@/hooks/use-failure-toast";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 
 export function BlockedPeople(): ReactElement {
   const { t } = useTranslation();
   const blocks = useBlocks();
   const unblock = useUnblock();
   const onError = useFailureToast();
+  const isCramped = useIsCramped();
 
   function renderBlock({ userId, name }: Block): ReactElement {
     return (
-      <Card style={styles.row}>
-        <Text variant="strong" style={styles.name}>
+      <Card style={[styles.card, !isCramped && styles.row]}>
+        <Text variant="strong" style={!isCramped && styles.name}>
           {name ?? t("common.formerUser")}
         </Text>
         <Button
@@ -55,6 +57,7 @@ export function BlockedPeople(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.lg },
+  card: { gap: space.md, padding: space.lg },
+  row: { flexDirection: "row", alignItems: "center" },
   name: { flex: 1 },
 });

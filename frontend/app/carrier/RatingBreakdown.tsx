@@ -9,6 +9,7 @@ import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 
 interface RatingBreakdownProps {
   carrier: CarrierProfile;
@@ -17,12 +18,16 @@ interface RatingBreakdownProps {
 export function RatingBreakdown({ carrier }: RatingBreakdownProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   if (carrier.ratingCount === 0) return null;
   return (
     <Card>
       {REVIEW_ASPECTS.map((aspect) => (
         <Row key={aspect} spread wrap gap={space.xs}>
-          <Text variant={aspect === "overall" ? "strong" : "small"}>
+          <Text
+            variant={aspect === "overall" ? "strong" : "small"}
+            style={isCramped && styles.wholeLine}
+          >
             {t(`terms.aspect.${aspect}`)}
           </Text>
           <Row gap={space.sm}>
@@ -37,4 +42,7 @@ export function RatingBreakdown({ carrier }: RatingBreakdownProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ figure: { fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  wholeLine: { width: "100%" },
+  figure: { fontVariant: ["tabular-nums"] },
+});

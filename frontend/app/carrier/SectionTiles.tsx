@@ -12,8 +12,9 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, type ColorRole } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useColors } from "@/hooks/use-theme";
-import { useTileWidth } from "@/hooks/use-tile-width";
+import { useTileLayout } from "@/hooks/use-tile-layout";
 
 const SECTIONS = [
   { name: "forYou", screen: "ForYou", icon: Route },
@@ -43,7 +44,8 @@ interface SectionTilesProps {
 export function SectionTiles({ counts, onOpen }: SectionTilesProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const tileWidth = useTileWidth();
+  const tileLayout = useTileLayout();
+  const isListed = useIsCramped();
   return (
     <View style={styles.grid}>
       {SECTIONS.map(({ name, screen, icon: Icon }) => {
@@ -55,15 +57,15 @@ export function SectionTiles({ counts, onOpen }: SectionTilesProps): ReactElemen
             key={name}
             aria-label={counts ? `${title}: ${count}` : title}
             onPress={() => onOpen(screen)}
-            style={[styles.tile, tileWidth, { backgroundColor: colors[fill] }]}
+            style={[styles.tile, tileLayout, { backgroundColor: colors[fill] }]}
           >
             <Row spread>
-              <Text variant="title" color={ink}>
+              <Text variant="title" color={ink} style={isListed && styles.aligned}>
                 {count}
               </Text>
-              <Icon size={22} color={colors[ink]} />
+              {!isListed && <Icon size={22} color={colors[ink]} />}
             </Row>
-            <Text variant="label" color={ink}>
+            <Text variant="label" color={ink} style={isListed && styles.besideCount}>
               {title}
             </Text>
           </Touchable>
@@ -75,6 +77,8 @@ export function SectionTiles({ counts, onOpen }: SectionTilesProps): ReactElemen
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  aligned: { fontVariant: ["tabular-nums"] },
+  besideCount: { flex: 1 },
   tile: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { dial } from "@/app/trips/other-apps";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { radius, space, TOUCH_TARGET } from "@/constants/theme";
+import { radius, space, textGrowth, TOUCH_TARGET } from "@/constants/theme";
 import { themedStyles, useColors } from "@/hooks/use-theme";
 
 interface CallBarProps {
@@ -24,7 +24,7 @@ export function CallBar({ phone }: CallBarProps): ReactElement {
       style={styles.capsule}
     >
       <Phone size={18} color={colors.accent} />
-      <Text variant="strong" color="onHero">
+      <Text variant="strong" color="onHero" maxFontSizeMultiplier={textGrowth.slight}>
         {spaced}
       </Text>
     </Touchable>

@@ -13,8 +13,9 @@ import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { TextGrowth } from "@/components/ui/TextGrowth";
 import { Touchable } from "@/components/ui/Touchable";
-import { radius, space, TOUCH_TARGET } from "@/constants/theme";
+import { radius, space, textGrowth, TOUCH_TARGET } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
 import { useColors } from "@/hooks/use-theme";
 
@@ -50,29 +51,33 @@ export function DealBar({ thread, offer }: DealBarProps): ReactElement | null {
   }
 
   return (
-    <Card style={styles.card}>
-      <Touchable onPress={openDeal} style={styles.summary}>
-        <Row grow spread wrap gap={space.xs}>
-          <Column gap={0}>
-            <Text variant="caption">{booked ? t("chat.agreedPrice") : t("chat.currentOffer")}</Text>
-            <Text variant="heading">{format.money(offer.price, offer.currency)}</Text>
-          </Column>
-          {tripId ? (
-            <Text variant="label" color="primary">
-              {t("request.seeTrip")}
-            </Text>
-          ) : (
-            <OfferStanding offer={offer} />
-          )}
-        </Row>
-        <ChevronRight size={20} color={colors.textMuted} />
-      </Touchable>
-      <OfferActions
-        offer={offer}
-        compact
-        onBooked={(booked) => navigation.navigate("TripTracker", { tripId: booked })}
-      />
-    </Card>
+    <TextGrowth value={textGrowth.slight}>
+      <Card style={styles.card}>
+        <Touchable onPress={openDeal} style={styles.summary}>
+          <Row grow spread wrap gap={space.xs}>
+            <Column gap={0}>
+              <Text variant="caption">
+                {booked ? t("chat.agreedPrice") : t("chat.currentOffer")}
+              </Text>
+              <Text variant="heading">{format.money(offer.price, offer.currency)}</Text>
+            </Column>
+            {tripId ? (
+              <Text variant="label" color="primary">
+                {t("request.seeTrip")}
+              </Text>
+            ) : (
+              <OfferStanding offer={offer} />
+            )}
+          </Row>
+          <ChevronRight size={20} color={colors.textMuted} />
+        </Touchable>
+        <OfferActions
+          offer={offer}
+          compact
+          onBooked={(booked) => navigation.navigate("TripTracker", { tripId: booked })}
+        />
+      </Card>
+    </TextGrowth>
   );
 }
 

@@ -11,6 +11,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { radius, space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useNow } from "@/hooks/use-now";
 import { useColors } from "@/hooks/use-theme";
 import type { OutboxItem } from "@/store/outbox";
@@ -30,6 +31,8 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
   const format = useFormat();
   const colors = useColors();
   const { name, topic, icon: TopicIcon, route } = useThreadTitles(thread);
+  const isCramped = useIsCramped();
+  const lines = isCramped ? 2 : 1;
   const { lastMessage, unreadCount, updatedAt } = thread;
   const when = isSameDay(updatedAt, useNow()) ? format.time(updatedAt) : format.dayOf(updatedAt);
 
@@ -38,6 +41,7 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
   const preview = latest ? latest.text || wordless : t("chat.noMessages");
   const mine = unsent ?? (lastMessage?.senderId === thread.other.id ? null : lastMessage);
   const booked = t("terms.requestStatus.accepted");
+  const bookedPill = thread.booked && <Pill tone="success" label={booked} />;
   const label = [name, topic, route, thread.booked && booked, preview, when]
     .filter(Boolean)
     .join(", ");
@@ -49,13 +53,15 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
       style={styles.card}
     >
       <Row gap={space.md}>
-        <View>
-          <Avatar name={thread.other.name} size={48} />
-          <CountBadge count={unreadCount} />
-        </View>
+        {!isCramped && (
+          <View>
+            <Avatar name={thread.other.name} size={48} />
+            <CountBadge count={unreadCount} />
+          </View>
+        )}
         <Column grow gap={2}>
           <Row gap={space.sm}>
-            <Text variant="strong" numberOfLines={1} style={styles.fill}>
+            <Text variant="strong" numberOfLines={lines} style={styles.fill}>
               {name}
             </Text>
             <Text variant="caption">{when}</Text>
@@ -64,23 +70,25 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
             <View>
               <TopicIcon size={14} color={colors.primary} />
             </View>
-            <Text variant="tag" color="heading" numberOfLines={1} style={styles.fill}>
+            <Text variant="tag" color="heading" numberOfLines={lines} style={styles.fill}>
               {route}
             </Text>
-            {thread.booked && <Pill tone="success" label={booked} />}
+            {!isCramped && bookedPill}
           </Row>
           <Row gap={space.xs}>
             {mine && <DeliveryMark delivery={deliveryOf(mine)} />}
             <Text
               variant={unreadCount > 0 ? "label" : "small"}
-              numberOfLines={1}
+              numberOfLines={lines}
               style={styles.fill}
             >
               {preview}
             </Text>
           </Row>
+          {isCramped && bookedPill}
         </Column>
       </Row>
+      {isCramped && <CountBadge count={unreadCount} />}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { requestTypeIcons } from "@/constants/icons";
 import { radius, space } from "@/constants/theme";
 import { themedStyles, useColors } from "@/hooks/use-theme";
-import { useTileWidth } from "@/hooks/use-tile-width";
+import { useTileLayout } from "@/hooks/use-tile-layout";
 
 interface TypeTilesProps {
   onPick: (type: RequestType) => void;
@@ -17,7 +17,7 @@ interface TypeTilesProps {
 export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const tileWidth = useTileWidth();
+  const tileLayout = useTileLayout();
   const styles = useStyles();
 
   return (
@@ -29,9 +29,9 @@ export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
         {REQUEST_TYPES.map((type) => {
           const Icon = requestTypeIcons[type];
           return (
-            <Touchable key={type} onPress={() => onPick(type)} style={[styles.tile, tileWidth]}>
+            <Touchable key={type} onPress={() => onPick(type)} style={[styles.tile, tileLayout]}>
               <Icon size={28} color={colors.accent} />
-              <Text variant="label" color="onHero">
+              <Text variant="label" color="onHero" style={styles.label}>
                 {t(`terms.requestType.${type}`)}
               </Text>
             </Touchable>
@@ -44,6 +44,7 @@ export function TypeTiles({ onPick }: TypeTilesProps): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  label: { flexShrink: 1 },
   tile: {
     justifyContent: "space-between",
     gap: space.md,

@@ -12,6 +12,7 @@ import { space } from "@/constants/theme";
 import { useAcceptOffer, useEndOffer } from "@/hooks/offers";
 import { useErrorText } from "@/hooks/use-error-text";
 import { useFailureToast } from "@/hooks/use-failure-toast";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useOfferWords } from "@/hooks/use-offer-words";
 import { AgreeSheet } from "./AgreeSheet";
@@ -41,6 +42,7 @@ export function OfferActions({ offer, compact, onBooked }: OfferActionsProps): R
   const showFailure = useFailureToast();
   const pickupHasPassed = usePickupHasPassed(offer);
   const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
   const accept = useAcceptOffer();
   const end = useEndOffer(offer);
   const [sheet, setSheet] = useState<"agree" | "counter" | null>(null);
@@ -64,7 +66,8 @@ export function OfferActions({ offer, compact, onBooked }: OfferActionsProps): R
 
   const actions = allowedActions(offer, offer.side);
   if (actions.length === 0) return null;
-  const isCrowded = compact && isNarrow && actions.length > 2;
+  // Large text takes a second line anyway, and that has room for the word.
+  const isCrowded = compact && isNarrow && !isCramped && actions.length > 2;
   return (
     <>
       <Row wrap gap={compact ? space.xs : space.sm} style={styles.buttons}>

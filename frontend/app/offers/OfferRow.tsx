@@ -12,6 +12,7 @@ import { Rating } from "@/components/ui/Rating";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { space } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useOfferWords } from "@/hooks/use-offer-words";
 
 interface OfferRowProps {
@@ -22,12 +23,13 @@ interface OfferRowProps {
 export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
   const { t } = useTranslation();
   const words = useOfferWords(offer);
+  const isCramped = useIsCramped();
   const { carrier } = offer;
   const hasMoved = offer.status !== "pending" || offer.stage !== "customer_turn";
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row>
-        <Avatar name={words.carrier} size={44} />
+        {!isCramped && <Avatar name={words.carrier} size={44} />}
         <Column grow gap={space.xs}>
           <Text variant="strong" numberOfLines={2}>
             {words.carrier}

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { TOUCH_TARGET, typeScale } from "@/constants/theme";
+import { textGrowth, TOUCH_TARGET, typeScale } from "@/constants/theme";
 import { useRegionOptions } from "@/hooks/use-region-options";
 import { useColors } from "@/hooks/use-theme";
 
@@ -28,7 +28,7 @@ export function CountyCorrection({ county, onChange }: CountyCorrectionProps): R
   return (
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.corner}>
-        <Text variant="tag" color="primary">
+        <Text variant="tag" color="primary" maxFontSizeMultiplier={textGrowth.slight}>
           {t("post.place.county")}
         </Text>
         <ChevronDown size={16} color={colors.primary} />

@@ -4,7 +4,7 @@ import { Modal, StyleSheet, type TextInput } from "react-native";
 import { Column } from "@/components/ui/Column";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { space, TOUCH_TARGET } from "@/constants/theme";
+import { space, textGrowth, TOUCH_TARGET } from "@/constants/theme";
 import { usePlaceName } from "@/hooks/places";
 import { useFieldErrorText } from "@/hooks/use-error-text";
 import type { PickedPlace } from "@/utils/picked-place";
@@ -43,7 +43,9 @@ export function RouteStop({
   return (
     <Column grow gap={0}>
       <Touchable onPress={() => setChooser("search")} style={styles.stop}>
-        <Text variant="overline">{label}</Text>
+        <Text variant="overline" maxFontSizeMultiplier={textGrowth.slight}>
+          {label}
+        </Text>
         <Text variant={name ? "section" : "body"} color={name ? "heading" : "textMuted"}>
           {name ?? placeholder ?? t("post.place.choose")}
         </Text>

@@ -10,6 +10,7 @@ import { Row } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
 import { Stepper } from "@/components/ui/Stepper";
 import type { DraftForm } from "@/hooks/drafts";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { DetailInput } from "./DetailInput";
 import { ProblemChoice, RoadFields } from "./RoadsideFields";
 
@@ -85,6 +86,7 @@ function MoveFields({ form: { draft, changeDetails } }: CargoFieldsProps): React
 
 function FreightFields({ form }: CargoFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <Card>
       <DetailInput
@@ -101,7 +103,7 @@ function FreightFields({ form }: CargoFieldsProps): ReactElement {
             name={side}
             label={t(`post.cargo.${side}`)}
             inputMode="decimal"
-            style={styles.side}
+            style={isCramped ? styles.wholeLine : styles.side}
           />
         ))}
       </Row>
@@ -142,4 +144,5 @@ export function CargoFields({ form }: CargoFieldsProps): ReactElement | null {
 const styles = StyleSheet.create({
   sides: { alignItems: "flex-start" },
   side: { flexGrow: 1, flexBasis: 92 },
+  wholeLine: { width: "100%" },
 });

@@ -44,11 +44,13 @@ export function EstimateCard({ cargo, distanceKm }: EstimateCardProps): ReactEle
       </Column>
       <Column gap={space.sm} style={styles.sum}>
         {sum.map(({ term, amount }) => (
-          <Row key={term} spread gap={space.sm}>
+          <Row key={term} wrap gap={space.sm} rowGap={0}>
             <Text variant="small" style={styles.term}>
               {term}
             </Text>
-            <Text variant="label">{ron(amount)}</Text>
+            <Text variant="label" style={styles.amount}>
+              {ron(amount)}
+            </Text>
           </Row>
         ))}
       </Column>
@@ -62,4 +64,5 @@ export function EstimateCard({ cargo, distanceKm }: EstimateCardProps): ReactEle
 const useStyles = themedStyles((colors) => ({
   sum: { padding: space.md, borderRadius: radius.tile, backgroundColor: colors.inset },
   term: { flexShrink: 1 },
+  amount: { flexGrow: 1, textAlign: "right" },
 }));

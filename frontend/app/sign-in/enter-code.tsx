@@ -6,7 +6,9 @@ import { Button } from "@/components/ui/Button";
 import { showToast } from "@/components/ui/Toasts";
 import { useCodeSignIn, useSendCode } from "@/hooks/sign-in";
 import { useErrorText } from "@/hooks/use-error-text";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { errorCode } from "@/services/api-error";
+import { wrappableEmail } from "@/utils/wrappable-email";
 import { CodeCells } from "./CodeCells";
 import { StepPage } from "./StepPage";
 
@@ -14,6 +16,7 @@ export function EnterCode({ route }: ScreenProps<"EnterCode">): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const isCramped = useIsCramped();
   const signIn = useCodeSignIn();
   const sendCode = useSendCode();
   const [code, setCode] = useState("");
@@ -48,7 +51,7 @@ export function EnterCode({ route }: ScreenProps<"EnterCode">): ReactElement {
   return (
     <StepPage
       title={t("signIn.code.title")}
-      lead={t("signIn.code.lead", { email })}
+      lead={t("signIn.code.lead", { email: isCramped ? wrappableEmail(email) : email })}
       next={{ label: t("signIn.code.submit"), busy: signIn.isPending, onPress: () => submit(code) }}
       error={sendCode.error}
     >

@@ -6,7 +6,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
@@ -14,12 +14,11 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, space, TOUCH_TARGET } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { themedStyles } from "@/hooks/use-theme";
 import { useTripWords } from "@/hooks/use-trip-words";
 import { dial } from "./other-apps";
-
-/** Below this width the avatar would push the number onto a second line. */
-const ROOM_FOR_AVATAR = 360;
 
 interface ContactCapsuleProps {
   trip: Trip;
@@ -28,14 +27,17 @@ interface ContactCapsuleProps {
 export function ContactCapsule({ trip }: ContactCapsuleProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  // The avatar gives way first and then the buttons, to keep the number on one line.
+  const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
   const styles = useStyles();
   const { otherName: name } = useTripWords(trip);
   const { id, phone, displayName } = trip[otherSide(trip.side)];
 
+  const identityStyle = [styles.identity, isCramped ? styles.wholeLine : styles.beside];
   const identity = (
     <>
-      {width / fontScale >= ROOM_FOR_AVATAR && <Avatar name={displayName && name} onHero />}
+      {!isNarrow && <Avatar name={displayName && name} onHero />}
       <Column grow gap={0} style={styles.words}>
         <Text variant="strong" color="onHero" numberOfLines={2}>
           {name}
@@ -50,16 +52,16 @@ export function ContactCapsule({ trip }: ContactCapsuleProps): ReactElement {
   );
 
   return (
-    <Row gap={space.sm} style={styles.capsule}>
+    <Row wrap={isCramped} gap={space.sm} style={styles.capsule}>
       {trip.side === "customer" && displayName ? (
         <Touchable
           onPress={() => navigate("CarrierProfile", { carrierId: id })}
-          style={styles.identity}
+          style={identityStyle}
         >
           {identity}
         </Touchable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       )}
       <IconButton
         variant="hero"
@@ -80,7 +82,14 @@ export function ContactCapsule({ trip }: ContactCapsuleProps): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  capsule: { padding: space.md, borderRadius: radius.sheet, backgroundColor: colors.hero },
-  identity: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center" },
+  capsule: {
+    justifyContent: "flex-end",
+    padding: space.md,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.hero,
+  },
+  identity: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center" },
+  beside: { flex: 1 },
+  wholeLine: { width: "100%" },
   words: { paddingLeft: space.md },
 }));

@@ -1,28 +1,33 @@
 import type { ReactElement } from "react";
 import { radius, space } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { themedStyles, useColors } from "@/hooks/use-theme";
-import { useTileWidth } from "@/hooks/use-tile-width";
+import { useTileLayout } from "@/hooks/use-tile-layout";
+import { Column } from "./Column";
 import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
 import type { ChoiceProps } from "./types";
 
 export function ChoiceTiles<Value>(props: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
-  const tileWidth = useTileWidth();
+  const tileLayout = useTileLayout();
+  const isListed = useIsCramped();
   const styles = useStyles();
   return (
-    <RadioGroup {...props} styles={{ ...styles, option: { ...styles.option, ...tileWidth } }}>
+    <RadioGroup {...props} styles={{ ...styles, option: { ...styles.option, ...tileLayout } }}>
       {({ icon: Icon, label, hint }, picked) => (
         <>
           {Icon && <Icon size={26} color={picked ? colors.primary : colors.textMuted} />}
-          <Text variant="label" color={picked ? "heading" : "text"} center>
-            {label}
-          </Text>
-          {hint ? (
-            <Text variant="caption" center>
-              {hint}
+          <Column gap={6} grow={isListed}>
+            <Text variant="label" color={picked ? "heading" : "text"} center={!isListed}>
+              {label}
             </Text>
-          ) : null}
+            {hint ? (
+              <Text variant="caption" center={!isListed}>
+                {hint}
+              </Text>
+            ) : null}
+          </Column>
         </>
       )}
     </RadioGroup>

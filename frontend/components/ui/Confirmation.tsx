@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { create } from "zustand";
 import { space } from "@/constants/theme";
 import { useHiding } from "@/hooks/use-hiding";
 import { useIsNewest } from "@/hooks/use-is-newest";
+import { themedStyles } from "@/hooks/use-theme";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { Column } from "./Column";
@@ -43,6 +44,7 @@ export function confirm(question: Question): Promise<boolean> {
  */
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isNewest = useIsNewest("confirmationHosts");
   const asked = useConfirmations((state) => state.asked);
   const { onHidden, hideThen } = useHiding();
@@ -81,7 +83,7 @@ export function ConfirmationHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: {
     flex: 1,
     alignItems: "center",
@@ -89,6 +91,13 @@ const styles = StyleSheet.create({
     padding: space.gutter,
     pointerEvents: "box-none",
   },
-  dialog: { width: "100%", maxWidth: 350, maxHeight: "85%", paddingBottom: space.sm },
+  dialog: {
+    width: "100%",
+    maxWidth: 350,
+    maxHeight: "85%",
+    paddingBottom: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   words: { gap: space.sm, paddingVertical: space.xs },
-});
+}));

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
@@ -10,6 +11,15 @@ interface FactProps {
 }
 
 export function Fact({ label, value, hint }: FactProps): ReactElement {
+  if (useIsCramped()) {
+    return (
+      <View accessible>
+        <Text variant="small">{label}</Text>
+        <Text variant="label">{value}</Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </View>
+    );
+  }
   return (
     <View accessible>
       <Row style={styles.fact}>

@@ -4,11 +4,12 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { heroFades, space } from "@/constants/theme";
+import { heroFades, space, textGrowth } from "@/constants/theme";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { themedStyles, useThemeName } from "@/hooks/use-theme";
 import { OfflineNotice } from "./OfflineNotice";
+import { TextGrowth } from "./TextGrowth";
 
 interface HeroPageProps {
   /** Stays in view, on green. */
@@ -31,8 +32,10 @@ export function HeroPage({ header, hero, children, onRefresh }: HeroPageProps): 
     <View role="main" style={styles.page}>
       {isFocused && <StatusBar style="light" />}
       <View style={styles.overscroll} />
-      <View style={[styles.header, { paddingTop: insets.top + space.lg }]}>{header}</View>
-      <OfflineNotice />
+      <TextGrowth value={textGrowth.slight}>
+        <View style={[styles.header, { paddingTop: insets.top + space.lg }]}>{header}</View>
+        <OfflineNotice />
+      </TextGrowth>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { space, type Tone } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useColors } from "@/hooks/use-theme";
 import { Column } from "./Column";
 import { IconTile } from "./IconTile";
@@ -33,6 +34,8 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  // On a row with no chevron, the icon is all that shows it to be a button.
+  const keepsIcon = !useIsCramped() || trailing === null;
   const end =
     trailing === undefined && onPress ? (
       <ChevronRight size={20} color={colors.borderStrong} />
@@ -41,7 +44,7 @@ export function ListRow({
     );
   const content = (
     <Row style={styles.row}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && keepsIcon && <IconTile icon={icon} tone={tone} />}
       <Column grow gap={0}>
         <Row spread wrap rowGap={0}>
           <Text

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
+import { textGrowth } from "@/constants/theme";
 import { useIsNewest } from "@/hooks/use-is-newest";
 import { themedStyles } from "@/hooks/use-theme";
+import { TextGrowth } from "./TextGrowth";
 
 interface OverlayProps {
   label: string;
@@ -32,7 +34,7 @@ export function Overlay({ label, onClose, onHidden, children }: OverlayProps): R
         onResponderRelease={() => onClose()}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      {children}
+      <TextGrowth value={textGrowth.full}>{children}</TextGrowth>
     </Modal>
   );
 }

@@ -6,11 +6,12 @@ import {
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FIELD_HEIGHT, space } from "@/constants/theme";
+import { FIELD_HEIGHT, space, textGrowth } from "@/constants/theme";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { themedStyles } from "@/hooks/use-theme";
 import { OfflineNotice } from "./OfflineNotice";
+import { TextGrowth } from "./TextGrowth";
 import { TopBar, type TopBarProps } from "./TopBar";
 
 interface PageProps extends TopBarProps {
@@ -45,14 +46,16 @@ export function Page({
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[styles.footer, { paddingBottom: clearance }]}
     >
-      {footer}
+      <TextGrowth value={textGrowth.slight}>{footer}</TextGrowth>
     </View>
   ) : null;
 
   return (
     <View role="main" style={[styles.page, warm && styles.warm, { paddingTop: insets.top }]}>
-      <TopBar {...topBar} />
-      <OfflineNotice />
+      <TextGrowth value={textGrowth.slight}>
+        <TopBar {...topBar} />
+        <OfflineNotice />
+      </TextGrowth>
       {scroll ? (
         <>
           <KeyboardAwareScrollView

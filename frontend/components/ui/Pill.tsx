@@ -25,7 +25,11 @@ export function Pill({ label, tone = "neutral", icon: Icon, wide }: PillProps): 
             <Icon size={wide ? 16 : 13} color={text} />
           </View>
         )}
-        <Text variant={wide ? "label" : "tag"} style={[styles.label, { color: text }]}>
+        <Text
+          variant={wide ? "label" : "tag"}
+          center={wide}
+          style={[styles.label, { color: text }]}
+        >
           {label}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { radius, space, TOUCH_TARGET } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { themedStyles } from "@/hooks/use-theme";
 import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
@@ -7,8 +8,9 @@ import type { ChoiceProps } from "./types";
 
 export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const flexWrap = useIsCramped() ? "wrap" : "nowrap";
   return (
-    <RadioGroup {...props} styles={styles}>
+    <RadioGroup {...props} styles={{ ...styles, group: { ...styles.group, flexWrap } }}>
       {({ label }, picked) => (
         <Text variant="label" color={picked ? "onPrimary" : "textMuted"} center>
           {label}

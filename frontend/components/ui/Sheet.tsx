@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, space } from "@/constants/theme";
+import { radius, space, textGrowth } from "@/constants/theme";
 import { useHomeBarClearance } from "@/hooks/use-bottom-clearance";
 import { themedStyles } from "@/hooks/use-theme";
 import { ConfirmationHost } from "./Confirmation";
@@ -13,6 +13,7 @@ import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { Text } from "./Text";
+import { TextGrowth } from "./TextGrowth";
 
 interface SheetProps {
   visible: boolean;
@@ -57,7 +58,12 @@ export function Sheet({
           style={[styles.sheet, toolbar ? styles.tall : null, { paddingBottom: clearance }, rise]}
         >
           <Row style={styles.titleBar}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={textGrowth.slight}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -70,7 +76,11 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.bar}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.bar}>
+              <TextGrowth value={textGrowth.slight}>{footer}</TextGrowth>
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
       <ConfirmationHost />

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import { space } from "@/constants/theme";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { Field } from "./Field";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -21,6 +22,7 @@ interface StepperProps {
 
 export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { label } = frame;
 
   function stepTo(next: number): void {
@@ -30,8 +32,8 @@ export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): 
 
   return (
     <Field {...frame} hideLabel>
-      <Row role="group" aria-label={label} gap={space.xs}>
-        <Text variant="label" color="heading" style={styles.label}>
+      <Row role="group" aria-label={label} wrap={isCramped} gap={space.xs}>
+        <Text variant="label" color="heading" style={isCramped ? styles.above : styles.beside}>
           {label}
         </Text>
         <IconButton
@@ -54,4 +56,8 @@ export function Stepper({ value, min, max, onChange, ...frame }: StepperProps): 
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 }, value: { minWidth: 40 } });
+const styles = StyleSheet.create({
+  beside: { flex: 1 },
+  above: { width: "100%" },
+  value: { minWidth: 40 },
+});

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { use, type ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { typeScale, type ColorRole, type TextVariant } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
+import { TextGrowth } from "./TextGrowth";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,18 +25,20 @@ const defaultColors: Record<TextVariant, ColorRole> = {
   overline: "textMuted",
 };
 
-const LARGE_FONT_SIZE = 20;
 /** Greek drops its accents in capitals, which `textTransform` does not know. */
 const GREEK_LETTER = /[ά-ώ]/;
 
+/** Where titles stop growing: no smaller than the largest body text, and with their words whole. */
+const LARGEST_SIZE = typeScale.display.fontSize;
+
 export function Text({ variant = "body", color, center, style, ...rest }: TextProps): ReactElement {
   const colors = useColors();
+  const mostGrowth = use(TextGrowth);
   const keepsCase =
     variant === "overline" && typeof rest.children === "string" && GREEK_LETTER.test(rest.children);
   return (
     <NativeText
-      // Titles are large already; growing them as much as body text would break words.
-      maxFontSizeMultiplier={typeScale[variant].fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(mostGrowth, LARGEST_SIZE / typeScale[variant].fontSize)}
       style={[
         styles[variant],
         keepsCase && styles.ownCase,

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { typefaces, typeScale } from "@/constants/theme";
+import { textGrowth, typefaces, typeScale } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
 import { useColors } from "@/hooks/use-theme";
 import { Field, type FieldProps } from "./Field";
@@ -59,7 +59,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.placeholder}
-          maxFontSizeMultiplier={large ? 1.3 : 2}
+          maxFontSizeMultiplier={large ? 1 : textGrowth.full}
           cursorColor={colors.primary}
           onFocus={(event) => {
             setFocused(true);
