@@ -19,7 +19,13 @@ import { createStandIns } from "./stand-ins";
 
 const database = await createDatabase();
 const MEDIA_DIR = await mkdtemp(join(tmpdir(), "incotro-media-"));
-const settings = { ...devSettings(), DATABASE_URL: database.url, MEDIA_DIR, PORT: 0 };
+const settings = {
+  ...devSettings(),
+  DATABASE_URL: database.url,
+  MEDIA_DIR,
+  PORT: 0,
+  LOG_LEVEL: "error",
+};
 
 /** Stops the stories at their first photo, which finds a file where its folder should be. */
 async function cutSampleDataShort(DATABASE_URL) {
