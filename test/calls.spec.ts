@@ -48,7 +48,10 @@ function phoneOf(page, reads, { server, t, person }) {
   }
 
   return {
-    ...posting(page, t),
+    shown: posting(page, t).shown,
+    /** A toast is a button too, and repeats its subject's words. */
+    button: (name: string) =>
+      page.getByRole("button", { name }).and(page.locator(":not([role=status] *)")),
     page,
     reads,
     expectFirstRound,
@@ -167,12 +170,11 @@ test("an event refreshes only what it changed on the customer's screen", async (
 
   await expectReads(["/threads"], () => tab("messages").click());
   await expectReads([UNREAD], () => say(carrier, offer, "Is there a lift?"));
-  // The comma tells a thread's row from a toast.
-  const thread = button(`${carrier.companyName},`);
+  const thread = button(carrier.companyName);
   await expect(thread).toHaveAccessibleName(/Is there a lift\?.*unread: 1/);
   await expect(async () => {
     const [upper, lower] = await Promise.all(
-      [thread, button("Rival SRL,")].map((row) => row.boundingBox()),
+      [thread, button(rival.companyName)].map((row) => row.boundingBox()),
     );
     expect(upper.y).toBeLessThan(lower.y);
   }).toPass();
