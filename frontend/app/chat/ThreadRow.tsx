@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { radius, space } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
 import { useIsCramped } from "@/hooks/use-is-cramped";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useNow } from "@/hooks/use-now";
 import { useColors } from "@/hooks/use-theme";
 import type { OutboxItem } from "@/store/outbox";
@@ -31,6 +32,7 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
   const format = useFormat();
   const colors = useColors();
   const { name, topic, icon: TopicIcon, route } = useThreadTitles(thread);
+  const isNarrow = useIsNarrow();
   const isCramped = useIsCramped();
   const lines = isCramped ? 2 : 1;
   const { lastMessage, unreadCount, updatedAt } = thread;
@@ -73,7 +75,7 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
             <Text variant="tag" color="heading" numberOfLines={lines} style={styles.fill}>
               {route}
             </Text>
-            {!isCramped && bookedPill}
+            {!isNarrow && bookedPill}
           </Row>
           <Row gap={space.xs}>
             {mine && <DeliveryMark delivery={deliveryOf(mine)} />}
@@ -85,7 +87,7 @@ export function ThreadRow({ thread, unsent, onPress }: ThreadRowProps): ReactEle
               {preview}
             </Text>
           </Row>
-          {isCramped && bookedPill}
+          {isNarrow && bookedPill}
         </Column>
       </Row>
       {isCramped && <CountBadge count={unreadCount} />}

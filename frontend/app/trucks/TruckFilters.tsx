@@ -7,6 +7,7 @@ import { Picker } from "@/components/ui/Picker";
 import { Row } from "@/components/ui/Row";
 import { space } from "@/constants/theme";
 import type { TruckFilter } from "@/hooks/empty-vehicles";
+import { useIsCramped } from "@/hooks/use-is-cramped";
 import { useRegionOptions } from "@/hooks/use-region-options";
 
 interface TruckFiltersProps {
@@ -17,12 +18,13 @@ interface TruckFiltersProps {
 export function TruckFilters({ filter, onChange }: TruckFiltersProps): ReactElement {
   const { t } = useTranslation();
   const { regions } = useRegionOptions();
+  const end = useIsCramped() ? styles.wholeLine : styles.end;
   const options = [{ value: undefined, label: t("carrier.trucks.anywhere") }, ...regions];
 
   return (
     <Column>
       <Row wrap gap={space.sm} style={styles.ends}>
-        <View style={styles.end}>
+        <View style={end}>
           <Picker
             label={t("carrier.from")}
             options={options}
@@ -30,7 +32,7 @@ export function TruckFilters({ filter, onChange }: TruckFiltersProps): ReactElem
             onChange={(origin) => onChange({ ...filter, origin })}
           />
         </View>
-        <View style={styles.end}>
+        <View style={end}>
           <Picker
             label={t("carrier.to")}
             options={options}
@@ -52,4 +54,5 @@ export function TruckFilters({ filter, onChange }: TruckFiltersProps): ReactElem
 const styles = StyleSheet.create({
   ends: { alignItems: "flex-start" },
   end: { flexBasis: 160, flexGrow: 1 },
+  wholeLine: { width: "100%" },
 });
