@@ -16,7 +16,9 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+      // The timeouts above leave out the wait for a free connection.
+      const signal = AbortSignal.timeout(TIMEOUT_MS);
+      await transport.sendMail({ from, to: { name: "", address: to }, subject, text, signal });
     },
   };
 }

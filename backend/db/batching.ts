@@ -2,6 +2,7 @@ import DataLoader from "dataloader";
 import { sql, type RawBuilder } from "kysely";
 
 import type { Scope } from "../context";
+import { isOutage } from "./connection";
 
 const MOST_CALLS = 100;
 
@@ -18,7 +19,7 @@ export function batched<On extends Scope, Call, Result>(
     try {
       return await run(on, calls);
     } catch (error) {
-      if (calls.length === 1) return [error as Error];
+      if (calls.length === 1 || isOutage(error)) return calls.map(() => error as Error);
       return (await Promise.all(calls.map((call) => answer(on, [call])))).flat();
     }
   }

@@ -6,7 +6,6 @@ import {
   type Runner,
   type Task,
 } from "graphile-worker";
-import pLimit from "p-limit";
 import type pg from "pg";
 import type { Logger } from "pino";
 
@@ -35,13 +34,11 @@ export async function startJobs(
 ): Promise<Pick<Runner, "stop">> {
   const running = new Set<string>();
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const inTurn = pLimit(1);
   const taskOf =
     (job: Job<never>): Task =>
     (payload, { job: { id } }) => {
       running.add(id);
-      const work = (): Promise<void> => job.run(ctx, payload as never);
-      return (job.isBulk ? inTurn(work) : work()).finally(() => running.delete(id));
+      return job.run(ctx, payload as never).finally(() => running.delete(id));
     };
   const runner = await run({
     pgPool,

@@ -22,7 +22,8 @@ export interface Live {
 export function liveOn(io: SocketServer): Live {
   return {
     emit(userIds, name, ...payload) {
-      for (const some of chunk(userIds, USERS_PER_EVENT)) io.to(some).emit(name, ...(payload as never));
+      for (const some of chunk(userIds, USERS_PER_EVENT))
+        io.to(some).emit(name, ...(payload as never));
     },
     // The app hangs up the transport itself; doing it here too would cut off its goodbye.
     disconnect: (room) => io.in(room).disconnectSockets(),

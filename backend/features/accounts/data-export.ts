@@ -63,13 +63,13 @@ export async function exportAccount(
     .select("id")
     .where("owner_id", "=", userId)
     .execute();
-  const parts = Object.entries(partsFor(userId)).map(([name, query]) =>
-    sql`to_json(array(select part from (${query}) part))`.as(name),
-  );
-  return {
+  const data: Record<string, unknown> = {
     exportedAt: scope.now(),
     account: await readAccount(scope, userId),
     photos: photos.map(({ id }) => photoUrl(scope.settings, id)),
-    ...(await scope.db.selectNoFrom(parts).executeTakeFirstOrThrow()),
   };
+  for (const [name, query] of Object.entries(partsFor(userId))) {
+    data[name] = (await query.execute(scope.db)).rows;
+  }
+  return data;
 }
