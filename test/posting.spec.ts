@@ -39,7 +39,7 @@ test("check 2: freight posted in three steps is open, with both photos and a ref
   await app.describeFreight("1.200,5");
   await app.next("where");
   await app.routeFromCluj();
-  await expect(app.shown(/^30\d km in a straight line$/)).toBeVisible();
+  await expect(app.shown(/^30\d\skm in a straight line$/)).toBeVisible();
   await app.field(t("post.street.pickup")).fill("Str. Horea 4");
   await app.next("details");
   await app.addPhotos("grey", Buffer.alloc(10 * 1024 * 1024 + 1), portraitStoredSideways, "blue");
