@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { enrolPasskey, softwarePasskey } from "./enrol-passkey";
+import { softwarePasskey } from "./authenticator";
+import { enrolPasskey } from "./enrol-passkey";
 import { DETAILS, PINS, photoForm, plainJpeg } from "./samples";
 import { say } from "./talk";
 
