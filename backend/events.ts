@@ -44,6 +44,8 @@ export interface Events {
   "account.suspended": { userId: string };
   "user.blocked": { blockerId: string; blockedId: string };
   "user.unblocked": { blockerId: string; blockedId: string };
+  /** By the operator, while something may still show it. */
+  "photo.deleted": { photoId: string; ownerId: string };
   /** The feature that owns the subject hides it. */
   "content.hidden": { subject: ReportSubject; id: string };
 }

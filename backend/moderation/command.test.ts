@@ -140,15 +140,34 @@ test.each([
 test("a deleted photo's address stops working, and the request's other photo stays", async () => {
   const customer = await server.customer();
   const photos = [await customer.upload(), await customer.upload()];
-  await customer.post({ photos });
+  const params = await customer.post({ photos });
 
   await act("delete-photo", photos[0]);
+  const edit = { params, body: { description: "Fragil" } };
+  expect((await customer.call("PATCH /requests/:id", edit)).photos).toEqual([photos[1]]);
   await server.settle();
   const answers = await Promise.all(
     [...photos, `${photos[0]}?size=thumb`].map((url) => fetch(url)),
   );
   expect(answers.map(({ status }) => status)).toEqual([404, 200, 404]);
   await expect(act("delete-photo", photos[0])).rejects.toThrow("no such thing");
+});
+
+test("a deleted handover photo leaves the trip's timeline", async () => {
+  const { customer, carrier, trip: params } = await server.booking("departed");
+  const photos = [await carrier.upload(), await carrier.upload()];
+  await carrier.call("POST /trips/:id/status", { params, body: { status: "loaded", photos } });
+
+  await act("delete-photo", photos[0]);
+  const { events } = await customer.call("GET /trips/:id", { params });
+  expect(events.flatMap((event) => event.photos)).toEqual([photos[1]]);
+});
+
+test("backing out of a hidden request doesn't tell its customer that it is open again", async () => {
+  const { customer, carrier, request, trip } = await server.booking();
+  await act("hide", "request", request.id);
+  await carrier.call("POST /trips/:id/cancel", { params: trip, body: { reason: "Marfă ilegală" } });
+  expect((await customer.list("GET /notifications"))[0].kind).toBe("tripCancelled");
 });
 
 test("an account is deleted for its owner, and the record keeps no address", async () => {

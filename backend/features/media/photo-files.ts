@@ -19,12 +19,12 @@ export const removePhotoFiles: Job<{ photoIds: string[] }> = {
   },
 };
 
-/** The rows go now and the files by a job, which outlasts a store that is away. Gives how many. */
+/** The rows go now and the files by a job, which outlasts a store that is away. */
 export async function deletePhotos(
   tx: Transaction,
   by: "id" | "owner_id",
   values: string[],
-): Promise<number> {
+): Promise<void> {
   const deleted = await tx.db
     .deleteFrom("media")
     .where((eb) => eb(by, "=", eb.fn.any(eb.val(values))))
@@ -32,12 +32,18 @@ export async function deletePhotos(
     .execute();
   if (deleted.length > 0)
     await enqueue(tx, removePhotoFiles, { photoIds: deleted.map(({ id }) => id) });
-  return deleted.length;
 }
 
 /** For the operator. Gives the photo's id. */
 export async function deletePhotoAt(tx: Transaction, url: string): Promise<string> {
-  const id = photoIdOf(url);
-  if (!id || (await deletePhotos(tx, "id", [id])) === 0) throw notFound();
-  return id;
+  const photoId = photoIdOf(url);
+  if (!photoId) throw notFound();
+  const { owner_id: ownerId } = await tx.db
+    .selectFrom("media")
+    .select("owner_id")
+    .where("id", "=", photoId)
+    .executeTakeFirstOrThrow(notFound);
+  await deletePhotos(tx, "id", [photoId]);
+  await tx.announce("photo.deleted", { photoId, ownerId });
+  return photoId;
 }

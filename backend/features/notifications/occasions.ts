@@ -14,6 +14,7 @@ import type { Events } from "../../events";
 import type { Listeners } from "../../feature";
 import { sideIn } from "../../privacy/sides";
 import { blockedBetween } from "../../privacy/standing";
+import { isBarredByOperator } from "../requests/lifecycle";
 import { markAnswered } from "./inbox";
 import { notify, type NoticeDraft } from "./notify";
 
@@ -164,7 +165,12 @@ export const occasions: Listeners = {
       to: await earlierBidders(tx, event),
     }),
 
-  "trip.changed": (tx, { trip }) => notify(tx, tripNotice(trip)),
+  async "trip.changed"(tx, { trip }) {
+    const notice = tripNotice(trip);
+    // That notice says that the request is open again.
+    const isUntrue = notice.kind === "backedOut" && (await isBarredByOperator(tx, trip.request_id));
+    await notify(tx, isUntrue ? { ...notice, kind: "tripCancelled" } : notice);
+  },
   async "review.written"(tx, { review }) {
     const trip = await tx.db
       .selectFrom("trips")

@@ -7,7 +7,7 @@ import {
   hideRequest,
 } from "./closing";
 import { listMyRequests, readRequest } from "./reading";
-import { editRequest, publishRequest } from "./writing";
+import { dropRequestPhoto, editRequest, publishRequest } from "./writing";
 
 export const requests: Feature = {
   routes: {
@@ -23,6 +23,7 @@ export const requests: Feature = {
   listeners: {
     "account.deleting": (tx, { userId }) => eraseRequestsOf(tx, userId),
     "account.suspended": (tx, { userId }) => cancelOpenRequestsOf(tx, userId),
+    "photo.deleted": dropRequestPhoto,
     "content.hidden": (tx, { subject, id }) => subject === "request" && hideRequest(tx, id),
   },
 };

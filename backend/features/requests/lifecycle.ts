@@ -76,13 +76,14 @@ export function cancelBookedRequest(tx: Transaction, booked: RequestRow): Promis
   return updateRequest(tx, booked, { ...UNBOOKED, status: "cancelled" });
 }
 
-async function isBarredByOperator({ db }: Scope, request: RequestRow): Promise<boolean> {
-  const customer = await db
-    .selectFrom("users")
-    .select("suspended_at")
-    .where("id", "=", request.customer_id)
+export async function isBarredByOperator({ db }: Scope, requestId: string): Promise<boolean> {
+  const { hidden_at, suspended_at } = await db
+    .selectFrom("requests")
+    .innerJoin("users", "users.id", "customer_id")
+    .select(["hidden_at", "suspended_at"])
+    .where("requests.id", "=", requestId)
     .executeTakeFirstOrThrow();
-  return request.hidden_at !== null || customer.suspended_at !== null;
+  return hidden_at !== null || suspended_at !== null;
 }
 
 /**
@@ -94,7 +95,7 @@ export async function reopenRequest(
   booked: RequestRow,
   formerCarrierId: string,
 ): Promise<void> {
-  if (await isBarredByOperator(tx, booked)) {
+  if (await isBarredByOperator(tx, booked.id)) {
     await cancelBookedRequest(tx, booked);
     return;
   }

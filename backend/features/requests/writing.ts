@@ -12,11 +12,12 @@ import {
   type TransportRequest,
 } from "@incotro/domain/requests";
 import { parseOrRefuse, refuseFields } from "@incotro/domain/validation";
-import type { Insertable } from "kysely";
+import { sql, type Insertable } from "kysely";
 
 import type { Context, Scope, Transaction } from "../../context";
 import type { DealTables, RequestRow } from "../../db/tables/deals";
 import { takeTurn } from "../../db/turns";
+import type { Events } from "../../events";
 import { attachPhotos, photoUrl, releasePhotos } from "../media/attachments";
 import { resolvePlace } from "../places/resolve-place";
 import { isOpen, lockOwnRequest, updateRequest } from "./lifecycle";
@@ -139,4 +140,12 @@ export function editRequest(
     await tx.announce("request.edited", { request, before, termsChanged });
     return readRequest(tx, customerId, requestId);
   });
+}
+
+export async function dropRequestPhoto(
+  { db }: Scope,
+  { photoId, ownerId }: Events["photo.deleted"],
+): Promise<void> {
+  await sql`update requests set photo_ids = array_remove(photo_ids, ${photoId})
+    where customer_id = ${ownerId} and ${photoId} = any(photo_ids)`.execute(db);
 }

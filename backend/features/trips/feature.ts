@@ -3,7 +3,7 @@ import { acceptOffer } from "./booking";
 import { callOffTrip, cancelTripOf } from "./cancelling";
 import { leaveTrips } from "./leaving";
 import { listTrips, readTrip } from "./reading";
-import { stepTrip } from "./stepping";
+import { dropHandoverPhoto, stepTrip } from "./stepping";
 
 export const trips: Feature = {
   routes: {
@@ -18,6 +18,7 @@ export const trips: Feature = {
   },
   listeners: {
     "request.bookingCancelled": (tx, { request, reason }) => cancelTripOf(tx, request, reason),
+    "photo.deleted": dropHandoverPhoto,
     "account.deleting": (tx, { userId }) => leaveTrips(tx, userId),
   },
 };

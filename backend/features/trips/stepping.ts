@@ -1,8 +1,11 @@
 import { Refusal } from "@incotro/domain/errors";
 import { isHandover, nextStep, requestStatusAt } from "@incotro/domain/trip-rules";
 import type { StepInput, Trip } from "@incotro/domain/trips";
+import { without } from "es-toolkit/array";
+import { sql } from "kysely";
 
-import type { Context } from "../../context";
+import type { Context, Transaction } from "../../context";
+import type { Events } from "../../events";
 import { sideIn } from "../../privacy/sides";
 import { attachPhotos } from "../media/attachments";
 import { updateRequest } from "../requests/lifecycle";
@@ -35,4 +38,25 @@ export function stepTrip(
     await recordStatus(tx, trip, step, { photoIds });
     return readTrip(tx, carrierId, tripId);
   });
+}
+
+export async function dropHandoverPhoto(
+  { db }: Transaction,
+  { photoId, ownerId }: Events["photo.deleted"],
+): Promise<void> {
+  const trips = await db
+    .selectFrom("trips")
+    .select(["id", "events"])
+    .where("carrier_id", "=", ownerId)
+    .where(sql<boolean>`events @> ${JSON.stringify([{ photoIds: [photoId] }])}`)
+    .forNoKeyUpdate()
+    .execute();
+  for (const { id, events } of trips) {
+    const kept = events.map((event) => ({ ...event, photoIds: without(event.photoIds, photoId) }));
+    await db
+      .updateTable("trips")
+      .set({ events: JSON.stringify(kept) })
+      .where("id", "=", id)
+      .execute();
+  }
 }
