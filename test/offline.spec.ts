@@ -49,6 +49,7 @@ test("lists and details already seen stay readable offline after a restart, and 
   async function lookAround() {
     await app.button("Cluj-Napoca").click();
     await expect(app.shown("Two crates")).toBeVisible();
+    await expect(app.shown(carrier.companyName)).toBeVisible();
     await tap(page, t("common.back"));
     await page.getByRole("tab", { name: t("common.tabs.messages") }).click();
     await app.button("I can come at nine").click();
@@ -64,6 +65,21 @@ test("lists and details already seen stay readable offline after a restart, and 
     await page.reload();
     await lookAround();
   }
+
+  // Release 0.1.0 stored a request's offers under the name of their order.
+  await page.addInitScript(
+    (queryKey) => {
+      const cache = JSON.parse(localStorage.cache);
+      const offers = cache.clientState.queries.find(
+        (query) => query.queryKey[2] === queryKey[2] && query.queryKey[0] === "offers",
+      );
+      Object.assign(offers, { queryKey, queryHash: JSON.stringify(queryKey) });
+      localStorage.cache = JSON.stringify(cache);
+    },
+    ["offers", "list", offer.requestId, "price"],
+  );
+  await page.reload();
+  await lookAround();
 
   await page.getByRole("tab", { name: t("common.tabs.account") }).click();
   await expect(

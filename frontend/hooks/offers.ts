@@ -41,9 +41,7 @@ export function offersOn(requestId: string, sort?: OfferSort): ListSource<Offer>
 }
 
 export function useOffers(requestId: string, sort?: OfferSort): PagedQuery<Offer> {
-  const offers = usePagedList({ ...offersOn(requestId, sort), keepPrevious: true });
-  // The rows kept while loading may be from another sort, but never from another request.
-  return { ...offers, items: offers.items.filter((offer) => offer.requestId === requestId) };
+  return usePagedList({ ...offersOn(requestId, sort), siblings: offerKeys.onRequest(requestId) });
 }
 
 export function useMyOffers(): PagedQuery<Offer> {

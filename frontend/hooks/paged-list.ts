@@ -1,13 +1,12 @@
 import {
   hashKey,
-  keepPreviousData,
   noop,
   useInfiniteQuery,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
-import { itemsOf, type ListPage, type Pages } from "@/services/cached-lists";
+import { itemsOf, latestList, type ListPage, type Pages } from "@/services/cached-lists";
 import { queryClient } from "@/services/query-client";
 import { useWhileInFront } from "./in-front";
 
@@ -56,21 +55,21 @@ export function useFirstPage<Item>(source: ListSource<Item>, enabled = true): vo
 
 interface PagedListOptions<Item> extends ListSource<Item> {
   enabled?: boolean;
-  /** Keeps the rows on screen while those of a new key, such as another sort, load. */
-  keepPrevious?: boolean;
+  /** Lists of the same rows in other orders. The latest stands in until this one loads. */
+  siblings?: QueryKey;
 }
 
 export function usePagedList<Item>({
   enabled,
-  keepPrevious,
+  siblings,
   ...source
 }: PagedListOptions<Item>): PagedQuery<Item> {
   useFirstPage(source, enabled);
-  const query = useInfiniteQuery({
+  const query = useInfiniteQuery<ListPage<Item>, Error, Pages<Item>, QueryKey, Cursor>({
     ...useWhileInFront(),
     ...pagingOf(source),
     enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: siblings && latestList<Item>(siblings),
   });
   const items = itemsOf(query.data);
   return { ...query, items };

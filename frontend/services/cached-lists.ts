@@ -6,7 +6,7 @@ export interface ListPage<Item> {
   nextCursor: string | null;
 }
 
-export type Pages<Item> = InfiniteData<ListPage<Item>>;
+export type Pages<Item> = InfiniteData<ListPage<Item>, string | undefined>;
 
 export interface Identified {
   id: string;
@@ -18,6 +18,11 @@ export function itemsOf<Item>(list: Pages<Item> | undefined): Item[] {
 
 function listsUnder<Item>(queryKey: QueryKey): Query<Pages<Item>>[] {
   return queryClient.getQueryCache().findAll({ queryKey }) as unknown as Query<Pages<Item>>[];
+}
+
+export function latestList<Item>(queryKey: QueryKey): Pages<Item> | undefined {
+  const lists = listsUnder<Item>(queryKey).map(({ state }) => state);
+  return lists.sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0]?.data;
 }
 
 /** For `refresh`: only the lists that have such a row. */
