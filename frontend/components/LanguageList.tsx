@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from "@incotro/domain/languages";
 import { LANGUAGE_NAMES } from "@incotro/locales/language-names";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceList } from "@/components/ui/ChoiceList";
 
@@ -9,9 +9,10 @@ interface LanguageListProps {
   onChange: (language: Language) => void;
 }
 
-const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
-
 export function LanguageList(props: LanguageListProps): ReactElement {
   const { t } = useTranslation();
+  // The language in use leads, to be in view. The order then holds still under the finger.
+  const [order] = useState(() => [...new Set([props.value, ...LANGUAGES])]);
+  const options = order.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
   return <ChoiceList label={t("account.language")} hideLabel options={options} {...props} />;
 }

@@ -18,7 +18,7 @@ export function RingedHeading({
   ...rings
 }: RingedHeadingProps): ReactElement {
   return (
-    <Column gap={space.xs}>
+    <Column gap={space.sm}>
       <RingedIcon {...rings} />
       <Text role="heading" variant={variant} center>
         {title}

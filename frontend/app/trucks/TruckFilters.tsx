@@ -23,7 +23,7 @@ export function TruckFilters({ filter, onChange }: TruckFiltersProps): ReactElem
 
   return (
     <Column>
-      <Row wrap gap={space.sm} style={styles.ends}>
+      <Row wrap gap={space.sm} rowGap={space.md} style={styles.ends}>
         <View style={end}>
           <Picker
             label={t("carrier.from")}
