@@ -1,9 +1,14 @@
 // react-native-web has no system text size: it always reports a scale of 1, and drops the props
 // that cap the growth. This supplies both from outside, so that the app's source needs no switch.
 import type { Page } from "@playwright/test";
-import type { TextProps } from "react-native";
 
 const FIXED_SCALE = /\bfontScale: 1,/g;
+
+interface TextProps {
+  allowFontScaling?: boolean;
+  maxFontSizeMultiplier?: number;
+  adjustsFontSizeToFit?: boolean;
+}
 
 interface Fiber {
   return: Fiber | null;
