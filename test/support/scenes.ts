@@ -66,9 +66,13 @@ async function inspect(page: Page, variant: string) {
   expect.soft(leaks, `Untranslated text in ${variant}`).toBeNull();
 }
 
+function setTheme(page: Page, theme: string) {
+  return page.emulateMedia({ colorScheme: theme === "dark" ? "dark" : "light" });
+}
+
 async function capture(page: Page, file: string, held?: EndpointName) {
   for (const theme of order.themes) {
-    await page.emulateMedia({ colorScheme: theme === "dark" ? "dark" : "light" });
+    await setTheme(page, theme);
     for (const width of order.widths) {
       await page.setViewportSize({ width, height: order.height });
       await settle(page, held);
@@ -100,6 +104,8 @@ export function scene(name: string, reach: Reach, { loads }: { loads?: EndpointN
       test.describe(code, () => {
         test.use({ language: languageSchema.parse(code) });
         test(title, async ({ server, open, t, language, preparations }, { titlePath }) => {
+          // The web build can miss a change of theme that comes while it is still rendering.
+          preparations.push((page) => setTheme(page, order.themes[0]));
           if (scalesText) preparations.push((page) => setTextScale(page, order.textScale));
           if (loads && state !== "ready") {
             preparations.push((page) => page.route("**", stage(state, loads)));
