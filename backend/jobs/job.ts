@@ -7,8 +7,8 @@ export interface Job<Payload = void> {
   name: string;
   /** A cron pattern, for a job that also runs by the clock. */
   schedule?: string;
-  /** Heavy work that can wait. These run one at a time, which leaves room for calls and other jobs. */
-  isBulk?: boolean;
+  /** Urgent jobs go ahead of the rest. A process runs bulk ones one at a time, to leave room for calls. */
+  pace?: "urgent" | "bulk";
   run: (ctx: Context, payload: Payload) => Promise<void>;
 }
 
@@ -30,7 +30,7 @@ export async function enqueue<Payload>(
     ${job.name}::text,
     ${JSON.stringify(payload ?? {})}::json,
     run_at => now() + ${delayMinutes}::float * interval '1 minute',
-    queue_name => ${job.isBulk ? "bulk" : null}::text,
+    priority => ${job.pace === "urgent" ? -1 : 0}::integer,
     max_attempts => ${maxAttempts ?? null}::integer,
     job_key => ${key ?? null}::text,
     job_key_mode => 'preserve_run_at'

@@ -6,6 +6,7 @@ import {
   type Runner,
   type Task,
 } from "graphile-worker";
+import pLimit from "p-limit";
 import type pg from "pg";
 import type { Logger } from "pino";
 
@@ -34,11 +35,14 @@ export async function startJobs(
 ): Promise<Pick<Runner, "stop">> {
   const running = new Set<string>();
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  // Not a named queue, whose next job often waits for the two-second poll.
+  const inTurn = pLimit(1);
   const taskOf =
     (job: Job<never>): Task =>
     (payload, { job: { id } }) => {
       running.add(id);
-      return job.run(ctx, payload as never).finally(() => running.delete(id));
+      const work = (): Promise<void> => job.run(ctx, payload as never);
+      return (job.pace === "bulk" ? inTurn(work) : work()).finally(() => running.delete(id));
     };
   const runner = await run({
     pgPool,

@@ -78,7 +78,7 @@ function whileOpen(
 
 export const alertCarriers: Job<{ requestId: string }> = {
   name: "alert-carriers",
-  isBulk: true,
+  pace: "bulk",
   run: (ctx, { requestId }) =>
     whileOpen(ctx, requestId, async (tx, request) => {
       const county = isEmergency(request as Cargo) && request.pickup.county;
@@ -94,7 +94,7 @@ export const alertCarriers: Job<{ requestId: string }> = {
 export const alertAtOnce: Job<{ requestId: string }> = {
   ...alertCarriers,
   name: "alert-at-once",
-  isBulk: false,
+  pace: "urgent",
 };
 
 export const widenAlert: Job<{ requestId: string }> = {
