@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { userInfo } from "node:os";
 
+import { sql } from "kysely";
 import pg from "pg";
 
 const SERVER_URL =
@@ -21,4 +22,16 @@ export async function createDatabase() {
   const name = `incotro_test_${randomUUID().replaceAll("-", "")}`;
   await administer(`create database ${name}`);
   return { url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+/** Leaves only what the migrations wrote. */
+export async function emptyTables(db) {
+  const { rows } = await sql`select tablename from pg_tables
+    where schemaname = 'public' and tablename !~ '^kysely_|^tax_registry_turn$'`.execute(db);
+  const deletions = rows.map(({ tablename }, n) => `emptied${n} as (delete from ${tablename})`);
+  // As one statement, since foreign keys are checked at its end.
+  await sql`with ${sql.raw(deletions.join())}
+    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
+    db,
+  );
 }

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 
 import { dayAt, endOfDay, HOME_TIME_ZONE } from "@incotro/domain/days";
+import { retry } from "es-toolkit/function";
 import { sql } from "kysely";
 
 import { diskStorage } from "../adapters/disk-storage";
@@ -12,7 +13,7 @@ import { enqueue } from "../jobs/job";
 import { startServer } from "../server";
 import { readSettings } from "../settings";
 import { castFor } from "./cast";
-import { createDatabase } from "./database";
+import { createDatabase, emptyTables } from "./database";
 import { jobsSettled } from "./jobs-settled";
 
 export const TEST_ENV = {
@@ -117,6 +118,17 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
       await running.close();
       await whileDown?.();
       running = await start();
+    },
+    /** Makes it as new, for far less than starting another. */
+    async reset() {
+      cast.disconnectAll();
+      await settle();
+      // A call that the last test left under way can collide with it.
+      await retry(() => emptyTables(running.ctx.db), 3);
+      mails.length = pushes.length = minutesAhead = 0;
+      outages.mail = outages.taxRegistry = false;
+      companies.clear();
+      await keepClearOfMidnight();
     },
     async close() {
       cast.disconnectAll();

@@ -47,17 +47,28 @@ async function attachPictures(phones: BrowserContext[], testInfo: TestInfo) {
   );
 }
 
-export const test = base.extend<Fixtures & { preparations: ((page: Page) => Promise<unknown>)[] }>({
+export const test = base.extend<
+  Fixtures & { preparations: ((page: Page) => Promise<unknown>)[] },
+  { workersServer: Server }
+>({
   language: ["en", { option: true }],
   t: ({ language }, use) => use(translatorFor(language)),
   preparations: ({}, use) => use([]),
 
-  async server({}, use) {
-    // Imported here, so that the process that only lists the tests doesn't load the server.
-    const { startTestServer } = await import("@incotro/backend/test/test-server");
-    const server = await startTestServer({ extend: serveWebApp });
-    await use(server);
-    await server.close();
+  workersServer: [
+    async ({}, use) => {
+      // Imported here, so that the process that only lists the tests doesn't load the server.
+      const { startTestServer } = await import("@incotro/backend/test/test-server");
+      const server = await startTestServer({ extend: serveWebApp });
+      await use(server);
+      await server.close();
+    },
+    { scope: "worker" },
+  ],
+
+  async server({ workersServer }, use) {
+    await use(workersServer);
+    await workersServer.reset();
   },
 
   async open({ browser, server, language, preparations }, use, testInfo) {
